@@ -11,7 +11,9 @@ const logicProject = {
   displayName: 'logic',
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', DEVICE_ADAPTER_TESTS],
-  transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+  },
 };
 
 /** Screens, hooks and device adapters run on each platform's preset. */

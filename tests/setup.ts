@@ -6,6 +6,13 @@ jest.dontMock('react-native-reanimated');
 jest.requireActual('react-native-reanimated').setUpTests();
 
 // Hermes does not implement these constructors.
-for (const name of ['PluralRules', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter']) {
+for (const name of [
+  'PluralRules',
+  'DisplayNames',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'Locale',
+  'Segmenter',
+]) {
   delete Intl[name];
 }

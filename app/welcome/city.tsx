@@ -1,0 +1,1 @@
+export { WelcomeCityScreen as default } from '@/components/onboarding/WelcomeCityScreen';

@@ -1,0 +1,1 @@
+export { WelcomeLanguageScreen as default } from '@/components/onboarding/WelcomeLanguageScreen';

@@ -1,0 +1,12 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/**
+ * Removes the `aps-environment` entitlement that expo-notifications adds; reminders are local.
+ * Mods run in reverse order, so this plugin must be the first entry of `plugins` in app.json.
+ */
+module.exports = function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+};
