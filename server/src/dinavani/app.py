@@ -1,29 +1,27 @@
-"""The ASGI application and its background jobs."""
+"""The ASGI application."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI, Request
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.responses import JSONResponse
 
 from dinavani.catalog.cache import CatalogCache
 from dinavani.database import Database, DatabaseUnavailableError
+from dinavani.jobs import create_scheduler
 from dinavani.routes import UNAVAILABLE_HEADERS, router
 from dinavani.settings import Settings
-
-CATALOG_REFRESH_SECONDS = 5
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[dict[str, object]]:
-    database = Database(Settings().database_url)
+    settings = Settings()
+    database = Database(settings.database_url)
     catalog_cache = CatalogCache(database)
     await catalog_cache.refresh()
 
-    scheduler = AsyncIOScheduler()
-    scheduler.add_job(catalog_cache.refresh, "interval", seconds=CATALOG_REFRESH_SECONDS)
+    scheduler = create_scheduler(database, catalog_cache, settings.catalog_refresh_seconds)
     scheduler.start()
     yield {"database": database, "catalog_cache": catalog_cache}
     scheduler.shutdown()

@@ -35,8 +35,8 @@ def build_cacheable_response(
         "ETag": f"W/{content.opaque_tag}",
         "Cache-Control": cache_control,
         "Vary": "Accept-Encoding",
-        # CORSMiddleware sets this only for a request with an Origin header, but a CDN also gives
-        # browsers the copy that it fetched for a phone.
+        # CORSMiddleware sets this only for a request with an Origin header, but a CDN that
+        # ignores `Vary: Origin` gives browsers the copy that it fetched for a phone.
         "Access-Control-Allow-Origin": "*",
     }
     if_none_match = request.headers.get("if-none-match", "")

@@ -6,13 +6,15 @@ from typing import Annotated, Any
 
 from fastapi import APIRouter, Depends, HTTPException, Query, Request, Response
 from pydantic import BeforeValidator
+from pydantic_core import to_json
 from sqlalchemy import select
 
 from dinavani.catalog.cache import CatalogCache
 from dinavani.catalog.definitions import CatalogName
 from dinavani.codes import AppLanguage
 from dinavani.database import Database
-from dinavani.responses import EncodedJson, build_cacheable_response
+from dinavani.horoscope.storage import read_horoscopes
+from dinavani.responses import EncodedJson, build_cacheable_response, encode_json
 from dinavani.schemas import Channel, ErrorDetail, Health, Horoscope, Station
 
 # An import passes a CDN within max-age plus the workers' refresh interval: under one minute.
@@ -86,7 +88,11 @@ async def list_horoscopes(
     request: Request, database: DatabaseDependency, lang: AppLanguage, date: DateParameter
 ) -> Response:
     """The twelve readings of one date, from Mesha to Meena."""
-    raise HTTPException(503, "The horoscope is not available.", UNAVAILABLE_HEADERS)
+    horoscopes = await database.run_transaction(
+        lambda session: read_horoscopes(session, date, lang)
+    )
+    content = encode_json(to_json(horoscopes))
+    return build_cacheable_response(request, content, HOROSCOPE_CACHE_CONTROL)
 
 
 @router.head("/health", include_in_schema=False)

@@ -51,3 +51,13 @@ def read_catalog(session: Session, name: CatalogName) -> list[ResponseModel]:
     catalog = CATALOGS[name]
     rows = session.scalars(select(catalog.row_type).order_by(*catalog.sort_columns))
     return [catalog.response_type.model_validate(row) for row in rows]
+
+
+def read_stream_urls(session: Session) -> list[tuple[str, str]]:
+    """Return the id and the stream URL of every entry that has one."""
+    streams = []
+    for catalog in CATALOGS.values():
+        row_type = catalog.row_type
+        rows = session.execute(select(row_type.id, row_type.stream_url).order_by(row_type.position))
+        streams += [(entry_id, url) for entry_id, url in rows if url is not None]
+    return streams
