@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { Gradient } from '@/components/ui/Gradient';
+import { Text } from '@/components/ui/Text';
+import { MONOGRAM_GRADIENTS } from '@/lib/theme/colors';
+
+const LARGE_SIZE = 56;
+
+function selectGradient(seed: string): readonly [string, string] {
+  let hash = 0;
+  for (let index = 0; index < seed.length; index += 1)
+    hash = (hash * 31 + seed.charCodeAt(index)) % 65_521;
+  return MONOGRAM_GRADIENTS[hash % MONOGRAM_GRADIENTS.length] ?? MONOGRAM_GRADIENTS[0];
+}
+
+type MonogramProps = {
+  /** Selects the colour, so that an entry has the same one in every list and language. */
+  seed: string;
+  text: string;
+  size?: number;
+};
+
+export function Monogram({ seed, text, size = 44 }: MonogramProps) {
+  return (
+    <View
+      aria-hidden
+      className="justify-center overflow-hidden rounded-xl"
+      style={{ width: size, height: size }}
+    >
+      <Gradient colors={selectGradient(seed)} />
+      <Text
+        size={size >= LARGE_SIZE ? 'title' : 'body'}
+        weight="semibold"
+        color="heroForeground"
+        align="center"
+        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
