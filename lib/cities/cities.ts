@@ -1,24 +1,22 @@
 import type { Language } from '@/lib/i18n/languages';
 
 import cityRows from './cities.json';
-import { FIELD_SEPARATOR, parseLocalizedNames, type LocalizedNames } from './localized-names';
+import { FIELD_SEPARATOR, parseNameRecord, type NameRecord } from './name-record';
 
-export type City = {
+export type City = NameRecord & {
   /** GeoNames id. */
   id: string;
   /** ISO 3166-2 code, such as 'IN-TN'. */
   stateCode: string;
   lat: number;
   lon: number;
-  names: LocalizedNames;
-  /** Former names and other spellings, in any script. Searched but never displayed. */
-  aliases: readonly string[];
 };
 
 /** Delhi. */
 export const DEFAULT_CITY_ID = '1273294';
 
-const ALIAS_SEPARATOR = ';';
+// A row is id|stateCode|lat|lon, then the fields of a NameRecord.
+const NAME_RECORD_OFFSET = 4;
 
 // Rows are parsed on first use, so start-up pays for one city only.
 const cityByRowIndex = new Map<number, City>();
@@ -26,14 +24,14 @@ let allCities: readonly City[] | undefined;
 
 function parseCityRow(row: string): City {
   const fields = row.split(FIELD_SEPARATOR);
-  const [id = '', stateCode = '', lat, lon, aliases] = fields;
+  const { names, aliases } = parseNameRecord(fields.slice(NAME_RECORD_OFFSET));
   return {
-    id,
-    stateCode,
-    lat: Number(lat),
-    lon: Number(lon),
-    names: parseLocalizedNames(fields.slice(5)),
-    aliases: aliases ? aliases.split(ALIAS_SEPARATOR) : [],
+    id: fields[0] ?? '',
+    stateCode: fields[1] ?? '',
+    lat: Number(fields[2]),
+    lon: Number(fields[3]),
+    names,
+    aliases,
   };
 }
 
@@ -48,7 +46,10 @@ export function getCity(id: string): City | undefined {
   const rowPrefix = id + FIELD_SEPARATOR;
   const rowIndex = cityRows.findIndex((row) => row.startsWith(rowPrefix));
   const row = cityRows[rowIndex];
-  return row === undefined ? undefined : loadCity(row, rowIndex);
+  if (row === undefined) return undefined;
+  const city = loadCity(row, rowIndex);
+  // An id that contains the separator can match a row's prefix without being its id.
+  return city.id === id ? city : undefined;
 }
 
 /** Every bundled city, largest first. */

@@ -1,5 +1,5 @@
 export { DEFAULT_CITY_ID, getCity, getCityName, listCities, type City } from './cities';
 export { createCitySearch } from './city-search';
-export { FIELD_SEPARATOR, parseLocalizedNames, type LocalizedNames } from './localized-names';
+export { FIELD_SEPARATOR, parseNameRecord, type NameRecord } from './name-record';
 export { findNearestCity, type NearestCity } from './nearest-city';
-export { getNamesByStateCode, getStateName } from './states';
+export { getStateName, getStatesByCode } from './states';

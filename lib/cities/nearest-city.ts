@@ -11,7 +11,8 @@ export type NearestCity = {
 
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const MAX_CITY_DISTANCE_KM = 250;
+// Covers the remotest settlements: the Nicobar Islands and eastern Ladakh.
+const MAX_CITY_DISTANCE_KM = 300;
 
 /** Great-circle distance, by the haversine formula. */
 function computeDistanceKm(from: Coordinates, to: Coordinates): number {

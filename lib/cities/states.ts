@@ -1,22 +1,22 @@
 import type { Language } from '@/lib/i18n/languages';
 
-import { FIELD_SEPARATOR, parseLocalizedNames, type LocalizedNames } from './localized-names';
+import { FIELD_SEPARATOR, parseNameRecord, type NameRecord } from './name-record';
 import stateRows from './states.json';
 
-let namesByStateCode: ReadonlyMap<string, LocalizedNames> | undefined;
+let stateByCode: ReadonlyMap<string, NameRecord> | undefined;
 
-/** The names of every state and union territory, by ISO 3166-2 code. */
-export function getNamesByStateCode(): ReadonlyMap<string, LocalizedNames> {
-  namesByStateCode ??= new Map(
-    Object.entries(stateRows).map(([stateCode, row]) => [
-      stateCode,
-      parseLocalizedNames(row.split(FIELD_SEPARATOR)),
+/** Every state and union territory, by ISO 3166-2 code. */
+export function getStatesByCode(): ReadonlyMap<string, NameRecord> {
+  stateByCode ??= new Map(
+    Object.entries(stateRows).map(([code, row]) => [
+      code,
+      parseNameRecord(row.split(FIELD_SEPARATOR)),
     ]),
   );
-  return namesByStateCode;
+  return stateByCode;
 }
 
 /** Returns undefined when `stateCode` is not the code of a state or union territory. */
 export function getStateName(stateCode: string, language: Language): string | undefined {
-  return getNamesByStateCode().get(stateCode)?.[language];
+  return getStatesByCode().get(stateCode)?.names[language];
 }
