@@ -22,9 +22,9 @@ const KM_PER_AU = 149_597_870.7;
 const CENTURIES_PER_MILLENNIUM = 10;
 
 const MIN_AMPLITUDES = {
-  moonLongitudeArcseconds: 0.01,
-  moonLatitudeArcseconds: 0.5,
-  moonDistanceKm: 20,
+  moonLongitudeArcseconds: 0.02,
+  moonLatitudeArcseconds: 1,
+  moonDistanceKm: 30,
   sunLongitudeArcseconds: 0.01,
   sunDistanceKm: 10_000,
 };

@@ -1,6 +1,9 @@
-import { type Angle, findNextCrossing, findPreviousCrossing } from './crossings';
+/** An angle's passage through equal divisions of the circle, of which there are at least three. */
+import { type Angle, findNearestCrossing } from './crossings';
 
-/** The time for which an angle stays in one of the equal divisions of the circle. `index` is 0-based. */
+/** `index` is 0-based. */
+export type DivisionEnd = { index: number; endsAt: number };
+
 export type DivisionSpan = { index: number; start: number; end: number };
 
 /** The 0-based division that `angle` is in at `instant`. */
@@ -8,22 +11,37 @@ export function getDivisionIndex(angle: Angle, divisionCount: number, instant: n
   return Math.floor((angle.getDegrees(instant) * divisionCount) / 360) % divisionCount;
 }
 
-/** Every span that overlaps `startInstant` to `endInstant`, in order, with its true start and end. */
+/** Every division that `angle` is in from `startInstant` to `endInstant`, in order. */
+export function listDivisionEnds(
+  angle: Angle,
+  divisionCount: number,
+  startInstant: number,
+  endInstant: number,
+): DivisionEnd[] {
+  const ends: DivisionEnd[] = [];
+  let index = getDivisionIndex(angle, divisionCount, startInstant);
+  let endsAt = startInstant;
+  do {
+    endsAt = findNearestCrossing(angle, ((index + 1) * 360) / divisionCount, endsAt);
+    ends.push({ index, endsAt });
+    index = (index + 1) % divisionCount;
+  } while (endsAt < endInstant);
+  return ends;
+}
+
+/** As `listDivisionEnds`, with the true start of each division, which costs one more search. */
 export function listDivisionSpans(
   angle: Angle,
   divisionCount: number,
   startInstant: number,
   endInstant: number,
 ): DivisionSpan[] {
-  const divisionDegrees = 360 / divisionCount;
-  const spans: DivisionSpan[] = [];
-  let index = getDivisionIndex(angle, divisionCount, startInstant);
-  let start = findPreviousCrossing(angle, index * divisionDegrees, startInstant);
-  do {
-    const end = findNextCrossing(angle, (index + 1) * divisionDegrees, start);
-    spans.push({ index, start, end });
-    index = (index + 1) % divisionCount;
-    start = end;
-  } while (start < endInstant);
-  return spans;
+  const ends = listDivisionEnds(angle, divisionCount, startInstant, endInstant);
+  return ends.map(({ index, endsAt }, position) => ({
+    index,
+    start:
+      ends[position - 1]?.endsAt ??
+      findNearestCrossing(angle, (index * 360) / divisionCount, startInstant),
+    end: endsAt,
+  }));
 }

@@ -5,7 +5,12 @@ export {
   findNextCrossing,
   findPreviousCrossing,
 } from './crossings';
-export { type DivisionSpan, getDivisionIndex, listDivisionSpans } from './divisions';
+export {
+  type DivisionSpan,
+  getDivisionIndex,
+  listDivisionEnds,
+  listDivisionSpans,
+} from './divisions';
 export { createEphemeris, type Ephemeris } from './ephemeris';
 export {
   findMoonrise,

@@ -19,6 +19,7 @@ export type TimeFunction = (instant: number) => number;
  */
 function expandSeries({ polynomial, termsByPower }: Series, epoch: number): TimeFunction {
   const centuries = toTerrestrialCenturies(epoch);
+  const { sin, cos } = Math;
   // dN is the Nth derivative with respect to centuries.
   let [d0, d1, d2, d3, d4, d5, d6, d7, d8, d9] = [0, 0, 0, 0, 0, 0, 0, 0, 0, 0];
 
@@ -31,8 +32,9 @@ function expandSeries({ polynomial, termsByPower }: Series, epoch: number): Time
   for (const terms of termsByPower) {
     for (const { amplitude, phase, rate, chirp } of terms) {
       const argument = phase + (rate + chirp * centuries) * centuries;
-      const sine = amplitudeScale * amplitude * Math.sin(argument);
-      const cosine = amplitudeScale * amplitude * Math.cos(argument) * rate;
+      const scaledAmplitude = amplitudeScale * amplitude;
+      const sine = scaledAmplitude * sin(argument);
+      const cosine = scaledAmplitude * cos(argument) * rate;
       // Differentiating twice multiplies a sine or cosine by -rate².
       const factor2 = -rate * rate;
       const factor4 = factor2 * factor2;
@@ -74,12 +76,15 @@ function createTaylorPolynomial(derivatives: Derivatives, epoch: number): TimeFu
 export function createSeriesEvaluator(series: Series, segmentDays: number): TimeFunction {
   const segmentMs = segmentDays * MS_PER_DAY;
   const expansions = new Map<number, TimeFunction>();
+  let epoch = 0;
+  let expansion: TimeFunction | undefined;
   return (instant) => {
-    const segmentIndex = Math.round(instant / segmentMs);
-    let expansion = expansions.get(segmentIndex);
-    if (!expansion) {
-      expansion = expandSeries(series, segmentIndex * segmentMs);
-      expansions.set(segmentIndex, expansion);
+    // A root search stays in one segment, so most calls skip the look-up.
+    const offset = (instant - epoch) / segmentMs;
+    if (!expansion || offset < -0.5 || offset >= 0.5) {
+      epoch = Math.round(instant / segmentMs) * segmentMs;
+      expansion = expansions.get(epoch) ?? expandSeries(series, epoch);
+      expansions.set(epoch, expansion);
     }
     return expansion(instant);
   };

@@ -1,4 +1,4 @@
-import { createEphemeris, getDivisionIndex, listDivisionSpans } from '@/lib/astronomy';
+import { createEphemeris, getDivisionIndex, listDivisionEnds } from '@/lib/astronomy';
 
 import { NAKSHATRA_COUNT, RASHI_COUNT } from './constants';
 import type { BirthStar, Interval } from './types';
@@ -37,9 +37,14 @@ export function listBirthStarSpans(startInstant: number, endInstant: number): Bi
 
   const { longitude } = createEphemeris().moon;
   const spans: BirthStarSpan[] = [];
-  for (const padaSpan of listDivisionSpans(longitude, PADA_COUNT, startInstant, endInstant)) {
-    const { rashi, nakshatra } = toBirthStar(padaSpan.index);
-    const end = Math.min(padaSpan.end, endInstant);
+  for (const { index, endsAt } of listDivisionEnds(
+    longitude,
+    PADA_COUNT,
+    startInstant,
+    endInstant,
+  )) {
+    const { rashi, nakshatra } = toBirthStar(index);
+    const end = Math.min(endsAt, endInstant);
     const previous = spans[spans.length - 1];
     if (previous?.rashi === rashi && previous.nakshatra === nakshatra) {
       previous.end = end;

@@ -16,7 +16,7 @@ const CHOGHADIYA_QUALITIES = {
 } as const;
 
 const HORA_QUALITIES = {
-  sun: 'neutral',
+  sun: 'bad',
   moon: 'good',
   mars: 'bad',
   mercury: 'good',

@@ -1,13 +1,13 @@
 import {
   type Angle,
   createEphemeris,
-  type DivisionSpan,
   findMoonrise,
   findMoonset,
   findNextCrossing,
   findSunrise,
   findSunset,
   type GeoLocation,
+  listDivisionEnds,
   listDivisionSpans,
 } from '@/lib/astronomy';
 import { getWeekdayOfDayNumber, toDayNumber } from '@/lib/civil-date';
@@ -19,19 +19,15 @@ import { assertDate, assertInstant, assertLocation } from './validation';
 
 const TITHI_DEGREES = 12;
 
-function toLimbSpan({ index, end }: DivisionSpan): LimbSpan {
-  return { index, endsAt: end };
-}
-
 /** A tithi is two karanas. Deriving it from them gives both limbs identical end instants. */
-function listTithis(elongation: Angle, karanaSpans: DivisionSpan[]): LimbSpan[] {
+function listTithis(elongation: Angle, karanas: LimbSpan[]): LimbSpan[] {
   const tithis: LimbSpan[] = [];
-  karanaSpans.forEach(({ index: karanaIndex, end }, position) => {
+  karanas.forEach(({ index: karanaIndex, endsAt }, position) => {
     const index = Math.floor(karanaIndex / 2) + 1;
     if (karanaIndex % 2 === 1) {
-      tithis.push({ index, endsAt: end });
-    } else if (position === karanaSpans.length - 1) {
-      tithis.push({ index, endsAt: findNextCrossing(elongation, index * TITHI_DEGREES, end) });
+      tithis.push({ index, endsAt });
+    } else if (position === karanas.length - 1) {
+      tithis.push({ index, endsAt: findNextCrossing(elongation, index * TITHI_DEGREES, endsAt) });
     }
   });
   return tithis;
@@ -51,8 +47,7 @@ export function computePanchangDay(date: string, location: GeoLocation): Panchan
   const nextSunrise = findSunrise(ephemeris, dayNumber + 1, location);
 
   const nakshatraSpans = listDivisionSpans(moon.longitude, NAKSHATRA_COUNT, sunrise, nextSunrise);
-  const yogaSpans = listDivisionSpans(longitudeSum, YOGA_COUNT, sunrise, nextSunrise);
-  const karanaSpans = listDivisionSpans(elongation, KARANA_COUNT, sunrise, nextSunrise);
+  const karanas = listDivisionEnds(elongation, KARANA_COUNT, sunrise, nextSunrise);
 
   return {
     date,
@@ -62,10 +57,10 @@ export function computePanchangDay(date: string, location: GeoLocation): Panchan
     nextSunrise,
     moonrise: findMoonrise(ephemeris, dayNumber, location),
     moonset: findMoonset(ephemeris, dayNumber, location),
-    tithis: listTithis(elongation, karanaSpans),
-    nakshatras: nakshatraSpans.map(toLimbSpan),
-    yogas: yogaSpans.map(toLimbSpan),
-    karanas: karanaSpans.map(toLimbSpan),
+    tithis: listTithis(elongation, karanas),
+    nakshatras: nakshatraSpans.map(({ index, end }) => ({ index, endsAt: end })),
+    yogas: listDivisionEnds(longitudeSum, YOGA_COUNT, sunrise, nextSunrise),
+    karanas,
     periods: listPeriods({ vara, sunrise, sunset, nextSunrise }, nakshatraSpans),
   };
 }

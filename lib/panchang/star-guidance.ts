@@ -3,7 +3,7 @@ import {
   createEphemeris,
   findNextCrossing,
   findPreviousCrossing,
-  listDivisionSpans,
+  listDivisionEnds,
 } from '@/lib/astronomy';
 
 import { NAKSHATRA_COUNT, RASHI_COUNT } from './constants';
@@ -44,15 +44,15 @@ export function computeStarGuidance(
   assertIndex('nakshatra', nakshatra, NAKSHATRA_COUNT);
 
   const { longitude } = createEphemeris().moon;
-  const rashiSpans = listDivisionSpans(longitude, RASHI_COUNT, day.sunrise, day.nextSunrise);
+  const rashiEnds = listDivisionEnds(longitude, RASHI_COUNT, day.sunrise, day.nextSunrise);
   return {
     taras: day.nakshatras.map(({ index: dayNakshatra, endsAt }) => {
       const index = (dayNakshatra - nakshatra + NAKSHATRA_COUNT) % TARA_COUNT;
       return { index, quality: getQuality(index, starTables.taraIndexes), endsAt };
     }),
-    chandrabalas: rashiSpans.map(({ index: dayRashi, end }) => {
+    chandrabalas: rashiEnds.map(({ index: dayRashi, endsAt }) => {
       const house = ((dayRashi - rashi + RASHI_COUNT) % RASHI_COUNT) + 1;
-      return { house, quality: getQuality(house, starTables.moonHouses), endsAt: end };
+      return { house, quality: getQuality(house, starTables.moonHouses), endsAt };
     }),
     chandrashtama: findChandrashtama(longitude, rashi, day.sunrise),
   };
