@@ -6,6 +6,7 @@ import type { CatalogServices } from '@/lib/services/catalog';
 import { createDeviceFileCache } from '@/lib/services/device/file-cache';
 
 import { createBrowserFileCache } from './browser/file-cache';
+import { replaceStreamUrls } from './fake-stream-urls';
 
 const API_PORT = 8000;
 
@@ -20,5 +21,11 @@ export function createDevCatalogServices(): CatalogServices {
   const createFileCache = Platform.OS === 'web' ? createBrowserFileCache : createDeviceFileCache;
   const catalogApi = createHttpCatalogApi({ getBaseUrl: () => `http://${host}:${API_PORT}` });
 
-  return { catalogApi, fileCache: createFileCache('catalogs-real-streams') };
+  // Cached lists hold stream URLs, so each mode and each host has a cache directory of its own.
+  if (process.env.EXPO_PUBLIC_REAL_STREAMS === '1')
+    return { catalogApi, fileCache: createFileCache('catalogs-real-streams') };
+  return {
+    catalogApi: replaceStreamUrls(catalogApi, host),
+    fileCache: createFileCache(`catalogs-fake-streams-${host}`),
+  };
 }

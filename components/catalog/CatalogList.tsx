@@ -17,6 +17,8 @@ type CatalogListProps<Row> = Pick<
   ListHeaderComponent?: ReactElement | null;
   /** Room for something that floats above the bottom bars. */
   extraBottomPadding?: number;
+  /** Keeps the visible rows in position when rows are inserted or removed above them. */
+  shouldAnchorScroll?: boolean;
   ref?: Ref<FlashListRef<Row>>;
 };
 
@@ -25,6 +27,7 @@ export function CatalogList<Row>({
   catalog,
   ListHeaderComponent: header,
   extraBottomPadding = 0,
+  shouldAnchorScroll = false,
   ...listProps
 }: CatalogListProps<Row>) {
   const refreshControl = useRefreshControl(catalog);
@@ -47,7 +50,7 @@ export function CatalogList<Row>({
       {...listProps}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={{ disabled: !shouldAnchorScroll }}
       contentContainerStyle={padding}
       ListHeaderComponent={
         <>

@@ -1,3 +1,113 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Square from 'lucide-react-native/icons/square';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Gradient } from '@/components/ui/Gradient';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useFloatingShadow } from '@/components/ui/use-floating-shadow';
+import { useStations } from '@/lib/catalog/use-catalogs';
+import { useLanguage } from '@/lib/i18n/use-language';
+import {
+  isActiveStatus,
+  type PlaybackItem,
+  type PlaybackStatus,
+} from '@/lib/playback/playback-state';
+import { usePlayback, usePlaybackController } from '@/lib/playback/use-playback';
+import { getStationName } from '@/lib/station-names';
+import { useColors } from '@/lib/theme/use-colors';
+
+import { StatusIndicator } from './StatusIndicator';
+import { useSleepTimeLeft } from './use-sleep-time-left';
+import { useStatusText } from './use-status-text';
+
+/** `item.title` is in the language of the time that playback started, which may have changed. */
+function StationTitle({ item }: { item: PlaybackItem }) {
+  const language = useLanguage();
+  const station = useStations().entries.find(({ id }) => id === item.id);
+  return (
+    <Text weight="semibold" color="heroForeground" numberOfLines={1}>
+      {station ? getStationName(station.name, language) : item.title}
+    </Text>
+  );
+}
+
+function StatusLine({ status }: { status: PlaybackStatus }) {
+  const { t } = useTranslation();
+  const statusText = useStatusText(status);
+  const retryCount = usePlayback(({ radio }) => radio.retryCount);
+  const duration = useSleepTimeLeft();
+
+  function getText(): string {
+    if (status === 'loading' && retryCount > 0) return t('radio.reconnecting');
+    if (status === 'playing' && duration !== null) return t('radio.liveStopsIn', { duration });
+    return statusText;
+  }
+
+  return (
+    <Text size="small" color="heroMutedForeground" aria-live="polite">
+      {getText()}
+    </Text>
+  );
+}
+
+function PlayButton({ status }: { status: PlaybackStatus }) {
+  const { t } = useTranslation();
+  const controller = usePlaybackController();
+
+  if (isActiveStatus(status)) {
+    return (
+      <IconButton
+        icon={Pause}
+        variant="accent"
+        label={t('playback.pause')}
+        onPress={() => controller.pause('radio')}
+      />
+    );
+  }
+  return (
+    <IconButton
+      icon={status === 'paused' ? Play : RotateCw}
+      variant="accent"
+      label={status === 'paused' ? t('playback.play') : t('common.retry')}
+      onPress={() => controller.resume('radio')}
+    />
+  );
+}
+
+function PlayerBar({ item }: { item: PlaybackItem }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const shadow = useFloatingShadow();
+  const controller = usePlaybackController();
+  const status = usePlayback(({ radio }) => radio.status);
+
+  return (
+    <View role="group" aria-label={t('radio.player')} className="rounded-hero" style={shadow}>
+      <View className="min-h-16 flex-row items-center gap-1 overflow-hidden rounded-hero py-1.5 pe-2 ps-3.5">
+        <Gradient colors={[colors.heroStart, colors.heroEnd]} />
+        <StatusIndicator status={status} color="primary" />
+        <View accessible className="ms-2 flex-1">
+          <StationTitle item={item} />
+          <StatusLine status={status} />
+        </View>
+        <PlayButton status={status} />
+        <IconButton
+          icon={Square}
+          variant="hero"
+          label={t('radio.stop')}
+          onPress={() => controller.stop('radio')}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Shows above the tab bar from the start of a station until Stop. */
 export function RadioPlayerBar() {
-  return null;
+  const item = usePlayback(({ radio }) => radio.item);
+  return item && <PlayerBar item={item} />;
 }

@@ -12,21 +12,20 @@ const RASHI_COUNT = 12;
 const MAX_NAME_LENGTH = 200;
 const MAX_TEXT_LENGTH = 4000;
 
-// The host must end at a path, a query or the end, so `youtube.com.example.org` and
+// The host must be followed by a slash or the end, so `youtube.com.example.org` and
 // `youtube.com@example.org` do not match.
-const HTTPS_URL_PATTERN = /^https:\/\/[a-z\d.-]+(:\d+)?([/?]\S*)?$/i;
-const YOUTUBE_URL_PATTERN = /^https:\/\/((www\.|m\.)?youtube\.com|youtu\.be)([/?]\S*)?$/i;
+const YOUTUBE_URL_PATTERN = /^https:\/\/(?:(?:www\.|m\.)?youtube\.com|youtu\.be)(?:\/|$)/;
 
 export function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
-function isText(value: unknown, maxLength: number): value is string {
-  return typeof value === 'string' && value.length > 0 && value.length <= maxLength;
+function isName(value: unknown): value is string {
+  return typeof value === 'string' && value !== '' && value.length <= MAX_NAME_LENGTH;
 }
 
-function isName(value: unknown): value is string {
-  return isText(value, MAX_NAME_LENGTH);
+function isText(value: unknown): value is string {
+  return typeof value === 'string' && value !== '' && value.length <= MAX_TEXT_LENGTH;
 }
 
 export function isStation(value: unknown): value is Station {
@@ -36,7 +35,7 @@ export function isStation(value: unknown): value is Station {
     isName(value.name) &&
     isName(value.language) &&
     isName(value.region) &&
-    isText(value.streamUrl, MAX_TEXT_LENGTH)
+    isText(value.streamUrl)
   );
 }
 
@@ -50,7 +49,7 @@ export function isChannel(value: unknown): value is Channel {
     Object.values(value.names).every(isName) &&
     CHANNEL_GROUPS.includes(value.group) &&
     isName(value.language) &&
-    isText(isExternal ? value.externalUrl : value.streamUrl, MAX_TEXT_LENGTH) &&
+    isText(isExternal ? value.externalUrl : value.streamUrl) &&
     (isExternal ? value.streamUrl : value.externalUrl) === null &&
     typeof value.order === 'number'
   );
@@ -66,12 +65,12 @@ export function isHoroscope(value: unknown): value is Horoscope {
     Number.isInteger(value.rashi) &&
     value.rashi >= 0 &&
     value.rashi < RASHI_COUNT &&
-    isText(value.text, MAX_TEXT_LENGTH)
+    isText(value.text)
   );
 }
 
 export function isHttpsUrl(url: string | null): boolean {
-  return url !== null && HTTPS_URL_PATTERN.test(url);
+  return url !== null && url.startsWith('https://');
 }
 
 export function isYouTubeUrl(url: string | null): boolean {

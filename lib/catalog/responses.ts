@@ -24,13 +24,13 @@ function parseEntries<Entry>(
 ): Entry[] {
   if (!Array.isArray(body)) throw new Error('The response body is not an array');
 
-  const entries: Entry[] = [];
   const keys = new Set<string | number>();
-  for (const value of body as unknown[]) {
-    if (!isEntry(value) || !isAllowed(value) || keys.has(getKey(value))) continue;
-    keys.add(getKey(value));
-    entries.push(value);
-  }
+  const entries = body.filter(isEntry).filter((entry) => {
+    const key = getKey(entry);
+    if (keys.has(key) || !isAllowed(entry)) return false;
+    keys.add(key);
+    return true;
+  });
   if (entries.length === 0)
     throw new Error(`None of the ${body.length} entries in the response body is valid`);
   return entries;
