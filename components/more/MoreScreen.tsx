@@ -1,5 +1,47 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Calculator from 'lucide-react-native/icons/calculator';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+
+import { TodayReadingCard } from '@/components/astrology/TodayReadingCard';
+import { ComingUpList } from '@/components/calendar/ComingUpList';
+import { useNextReminderText } from '@/components/reminders/use-next-reminder-text';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 
+const DESTINATIONS = [
+  { name: 'astrology', icon: Sparkles },
+  { name: 'calculators', icon: Calculator },
+  { name: 'reminders', icon: Bell },
+  { name: 'festivals', icon: CalendarSearch },
+  { name: 'settings', icon: Settings },
+] as const;
+
 export function MoreScreen() {
-  return <Screen header={<ScreenHeader title="MoreScreen" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const nextReminderText = useNextReminderText();
+
+  return (
+    <Screen header={<ScreenHeader title={t('tabs.more')} />}>
+      <TodayReadingCard />
+      <ListCard>
+        {DESTINATIONS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`${name}.title`)}
+            subtitle={
+              name === 'reminders' && nextReminderText ? nextReminderText : t(`more.${name}`)
+            }
+            onPress={() => router.navigate(`/${name}`)}
+          />
+        ))}
+      </ListCard>
+      <ComingUpList />
+    </Screen>
+  );
 }

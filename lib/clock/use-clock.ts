@@ -7,7 +7,7 @@ import { useServices } from '@/lib/services';
  * Evaluates `select` at the start of each minute and on return to the foreground. The component
  * renders again only when the result changes.
  */
-export function useClockValue<Value extends string | number | boolean>(
+export function useClockValue<Value extends string | number | boolean | null>(
   select: (now: number) => Value,
 ): Value {
   const { clock, appState } = useServices();

@@ -9,6 +9,7 @@ export const TEXT_SIZES = {
   small: { fontSize: 14, maxScale: 2 },
   body: { fontSize: 16, maxScale: 2 },
   title: { fontSize: 20, maxScale: 1.6 },
+  headline: { fontSize: 24, maxScale: 1.4 },
   display: { fontSize: 28, maxScale: 1.3 },
 };
 

@@ -1,0 +1,1 @@
+export { GoodTimesScreen as default } from '@/components/panchang/GoodTimesScreen';

@@ -1,0 +1,1 @@
+export { CalendarStyleScreen as default } from '@/components/settings/CalendarStyleScreen';
