@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+
+import { memoizeRecent } from '@/lib/cache/memoize-recent';
+import { type CalendarStyle, type FestivalOccurrence, listFestivals } from '@/lib/calendar';
+import type { City } from '@/lib/cities';
+import { useReader } from '@/lib/reminders/use-reader';
+import { useCalendarStyle, useCity } from '@/lib/settings/use-settings';
+
+import { createFestivalSearch, type FestivalSearch } from './festival-search';
+import { groupOccurrences } from './occurrence-groups';
+
+export type FestivalFilter = 'own' | 'fasting' | 'all';
+
+/** Longer than the screen's opening transition. */
+const INDEX_DELAY_MS = 400;
+
+const getYearFestivals = memoizeRecent(
+  (year: number, city: City, style: CalendarStyle) => listFestivals(year, city, style),
+  (year, city, style) => `${year} ${city.id} ${style}`,
+);
+
+const getFestivalSearch = memoizeRecent<[], FestivalSearch>(createFestivalSearch, () => '');
+
+/** A query searches every festival of the year, whatever `filter` is. */
+export function useYearFestivals(
+  year: number,
+  filter: FestivalFilter,
+  query: string,
+): FestivalOccurrence[] {
+  const reader = useReader();
+  const occurrences = getYearFestivals(year, useCity(), useCalendarStyle());
+
+  useEffect(() => {
+    const timer = setTimeout(() => getFestivalSearch(), INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (query.trim()) return getFestivalSearch()(occurrences, query);
+  return filter === 'all' ? occurrences : groupOccurrences(occurrences, reader)[filter];
+}
