@@ -9,6 +9,7 @@ from fastapi.responses import JSONResponse
 
 from dinavani.catalog.cache import CatalogCache
 from dinavani.database import Database, DatabaseUnavailableError
+from dinavani.horoscope.loader import HoroscopeLoader
 from dinavani.jobs import create_scheduler
 from dinavani.routes import UNAVAILABLE_HEADERS, router
 from dinavani.settings import Settings
@@ -23,7 +24,11 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[dict[str, object]]:
 
     scheduler = create_scheduler(database, catalog_cache, settings.catalog_refresh_seconds)
     scheduler.start()
-    yield {"database": database, "catalog_cache": catalog_cache}
+    yield {
+        "database": database,
+        "catalog_cache": catalog_cache,
+        "horoscope_loader": HoroscopeLoader(database),
+    }
     scheduler.shutdown()
     database.close()
 

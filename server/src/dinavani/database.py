@@ -10,7 +10,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
 
 CONNECTION_COUNT = 5
-QUERY_TIMEOUT_SECONDS = 1.0
+QUERY_TIMEOUT_SECONDS = 2.0
 
 # libpq's defaults wait for many minutes on a host that stops answering.
 CONNECT_ARGUMENTS = {

@@ -4,17 +4,16 @@ import datetime
 import re
 from typing import Annotated, Any
 
-from fastapi import APIRouter, Depends, HTTPException, Query, Request, Response
+from fastapi import APIRouter, HTTPException, Query, Request, Response
 from pydantic import BeforeValidator
-from pydantic_core import to_json
 from sqlalchemy import select
 
 from dinavani.catalog.cache import CatalogCache
 from dinavani.catalog.definitions import CatalogName
 from dinavani.codes import AppLanguage
 from dinavani.database import Database
-from dinavani.horoscope.storage import read_horoscopes
-from dinavani.responses import EncodedJson, build_cacheable_response, encode_json
+from dinavani.horoscope.loader import HoroscopeLoader
+from dinavani.responses import EncodedJson, build_cacheable_response
 from dinavani.schemas import Channel, ErrorDetail, Health, Horoscope, Station
 
 # An import passes a CDN within max-age plus the workers' refresh interval: under one minute.
@@ -44,12 +43,6 @@ def parse_date_parameter(text: str) -> datetime.date:
     return date
 
 
-async def get_database(request: Request) -> Database:
-    database: Database = request.state.database
-    return database
-
-
-DatabaseDependency = Annotated[Database, Depends(get_database)]
 DateParameter = Annotated[
     datetime.date,
     BeforeValidator(parse_date_parameter),
@@ -84,21 +77,18 @@ async def list_channels(request: Request) -> Response:
 
 @router.head("/horoscope", include_in_schema=False)
 @router.get("/horoscope", response_model=list[Horoscope], responses=NOT_MODIFIED_RESPONSE)
-async def list_horoscopes(
-    request: Request, database: DatabaseDependency, lang: AppLanguage, date: DateParameter
-) -> Response:
+async def list_horoscopes(request: Request, lang: AppLanguage, date: DateParameter) -> Response:
     """The twelve readings of one date, from Mesha to Meena."""
-    horoscopes = await database.run_transaction(
-        lambda session: read_horoscopes(session, date, lang)
-    )
-    content = encode_json(to_json(horoscopes))
+    horoscope_loader: HoroscopeLoader = request.state.horoscope_loader
+    content = await horoscope_loader.load_content(date, lang)
     return build_cacheable_response(request, content, HOROSCOPE_CACHE_CONTROL)
 
 
 @router.head("/health", include_in_schema=False)
 @router.get("/health")
-async def get_health(request: Request, response: Response, database: DatabaseDependency) -> Health:
+async def get_health(request: Request, response: Response) -> Health:
     """Succeeds when the database answers and both catalogs are loaded."""
+    database: Database = request.state.database
     await database.run_transaction(lambda session: session.scalar(select(1)))
     for name in CatalogName:
         require_catalog(request, name)

@@ -26,7 +26,7 @@ def validate_name(name: str) -> str:
     # An editor that saves in a legacy code page replaces each Indic letter with a question mark.
     if "??" in name or "\N{REPLACEMENT CHARACTER}" in name:
         raise ValueError("has lost characters; restore the text and save the file as UTF-8")
-    return unicodedata.normalize("NFC", name)
+    return unicodedata.normalize("NFC", name).replace("\N{NO-BREAK SPACE}", " ")
 
 
 def validate_https_url(text: str) -> str:
@@ -57,6 +57,12 @@ class CatalogEntry(BaseModel):
     id: str = Field(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$", max_length=64)
     language: BroadcastLanguage
 
+    @field_validator("*", mode="before")
+    @classmethod
+    def strip_whitespace(cls, value: object) -> object:
+        """`str_strip_whitespace` does not apply to Literal fields."""
+        return value.strip() if isinstance(value, str) else value
+
 
 class StationEntry(CatalogEntry):
     name: Name
@@ -69,7 +75,7 @@ class ChannelEntry(CatalogEntry):
     group: ChannelGroup
     stream_url: HttpsUrl | None
     external_url: YoutubeUrl | None
-    order: int = Field(strict=True, ge=0, le=1_000_000)
+    order: int = Field(ge=0, le=1_000_000)
 
     @field_validator("names")
     @classmethod

@@ -29,12 +29,23 @@ def reject_duplicate_keys(pairs: list[tuple[str, Any]]) -> dict[str, Any]:
     return members
 
 
+def describe_syntax_error(error: json.JSONDecodeError) -> str:
+    text_before, text_after = error.doc[: error.pos].rstrip(), error.doc[error.pos :]
+    if text_before.endswith(",") and text_after.startswith(("]", "}")):
+        cause = f"Remove the comma before '{text_after[0]}'"
+    elif text_after.startswith(("//", "/*", "#")):
+        cause = "Remove the comment"
+    else:
+        cause = error.msg
+    return f"line {error.lineno}, column {error.colno}: invalid JSON: {cause}"
+
+
 def parse_json_file(path: Path) -> Any:
     try:
         # Given bytes, `json` accepts UTF-8 with or without a byte order mark, and UTF-16.
         return json.loads(path.read_bytes(), object_pairs_hook=reject_duplicate_keys)
     except json.JSONDecodeError as error:
-        problem = f"line {error.lineno}, column {error.colno}: invalid JSON: {error.msg}"
+        problem = describe_syntax_error(error)
     except UnicodeDecodeError as error:
         problem = f"invalid byte at offset {error.start}; save the file as UTF-8"
     except (OSError, ValueError) as error:

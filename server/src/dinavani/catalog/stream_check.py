@@ -3,14 +3,14 @@
 import asyncio
 from collections.abc import Callable
 
-import httpx
+import httpx2
 
 MEDIA_CONTENT_TYPES = ("audio/", "video/")
 PLAYLIST_TAG = b"#EXTM3U"
 PREFIX_BYTE_COUNT = 64
 
 
-async def find_stream_failure(client: httpx.AsyncClient, url: str) -> str | None:
+async def find_stream_failure(client: httpx2.AsyncClient, url: str) -> str | None:
     """Return why `url` is dead, or None. Reads only the start of the body, which may be endless."""
     async with client.stream("GET", url) as response:
         if not response.is_success:
@@ -30,18 +30,18 @@ async def find_dead_streams(
     """Return the reason for each dead URL, with at most `concurrency` requests in flight."""
     semaphore = asyncio.Semaphore(concurrency)
 
-    async def check_stream(client: httpx.AsyncClient, url: str) -> str | None:
+    async def check_stream(client: httpx2.AsyncClient, url: str) -> str | None:
         try:
             async with semaphore, asyncio.timeout(timeout_seconds):
                 return await find_stream_failure(client, url)
         except TimeoutError:
             return f"no answer within {timeout_seconds:g} s"
-        except (httpx.HTTPError, httpx.InvalidURL) as error:
+        except (httpx2.HTTPError, httpx2.InvalidURL) as error:
             return f"{type(error).__name__}: {error}"
         finally:
             on_checked()
 
-    limits = httpx.Limits(max_connections=concurrency)
-    async with httpx.AsyncClient(follow_redirects=True, timeout=None, limits=limits) as client:
+    limits = httpx2.Limits(max_connections=concurrency)
+    async with httpx2.AsyncClient(follow_redirects=True, timeout=None, limits=limits) as client:
         failures = await asyncio.gather(*(check_stream(client, url) for url in urls))
     return {url: failure for url, failure in zip(urls, failures, strict=True) if failure}

@@ -1,0 +1,3 @@
+from dinavani.cli import app
+
+app()
