@@ -10,7 +10,7 @@ import { getStatesByCode } from './states';
  */
 export function createCitySearch(): (query: string) => City[] {
   const contextByStateCode = new Map(
-    [...getStatesByCode()].map(([code, state]) => [code, listNamesAndAliases(state).join(' ')]),
+    [...getStatesByCode()].map(([code, state]) => [code, listNamesAndAliases(state).join('\n')]),
   );
   const index = createSearchIndex(
     listCities(),

@@ -11,8 +11,11 @@ export type NearestCity = {
 
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-// Covers the remotest settlements: the Nicobar Islands and eastern Ladakh.
-const MAX_CITY_DISTANCE_KM = 300;
+// The remotest mainland villages, in eastern Ladakh, are about 200 km from a bundled city.
+const MAX_DISTANCE_KM = 220;
+// Car Nicobar is 270 km from the nearest bundled town of its territory.
+const MAX_ISLAND_DISTANCE_KM = 300;
+const ANDAMAN_AND_NICOBAR_CODE = 'IN-AN';
 
 /** Great-circle distance, by the haversine formula. */
 function computeDistanceKm(from: Coordinates, to: Coordinates): number {
@@ -39,5 +42,7 @@ export function findNearestCity(position: Coordinates): NearestCity {
   const { city, distanceKm } = listCities()
     .map((candidate) => ({ city: candidate, distanceKm: computeDistanceKm(position, candidate) }))
     .reduce((nearest, next) => (next.distanceKm < nearest.distanceKm ? next : nearest));
-  return { city, distanceKm, isFarOutsideIndia: distanceKm > MAX_CITY_DISTANCE_KM };
+  const maxDistanceKm =
+    city.stateCode === ANDAMAN_AND_NICOBAR_CODE ? MAX_ISLAND_DISTANCE_KM : MAX_DISTANCE_KM;
+  return { city, distanceKm, isFarOutsideIndia: distanceKm > maxDistanceKm };
 }

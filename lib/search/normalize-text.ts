@@ -1,3 +1,5 @@
+import { invertCharacterGroups } from './character-groups';
+
 const DEVANAGARI_START = 0x0900;
 const MALAYALAM_END = 0x0d7f;
 // The nine Indic blocks have this size, and put the same letter at the same offset.
@@ -36,11 +38,7 @@ const VARIANTS_BY_CHARACTER: Record<string, string> = {
   ن: 'ں',
 };
 
-const CHARACTER_BY_VARIANT = new Map(
-  Object.entries(VARIANTS_BY_CHARACTER).flatMap(([character, variants]) =>
-    variants.split('').map((variant) => [variant, character] as const),
-  ),
-);
+const CHARACTER_BY_VARIANT = invertCharacterGroups(VARIANTS_BY_CHARACTER);
 
 // Latin diacritics, soft hyphen, Arabic hamza, tatweel and vowel marks, nukta, virama, Gurmukhi
 // addak, zero-width and direction marks. Indic vowel signs are letters here and are never dropped.
@@ -53,8 +51,9 @@ const ZERO_DIGIT_CODES = [0x0660, 0x06f0, 0x0966];
 const ANUSVARA = '\u0902';
 const LABIAL_CONSONANTS = 'पफबभम';
 
-const DROPPED_CODE = 0;
-const foldedCodeByCode: number[] = [];
+// foldCharacter's results by UTF-16 code unit. On Hermes a typed array is the fastest lookup.
+const foldedCodeByCode = new Uint16Array(0x10000);
+const IGNORED_CODE = 0xffff;
 
 function moveToDevanagari(character: string): string {
   const code = character.charCodeAt(0);
@@ -80,13 +79,18 @@ function foldCharacter(character: string): string {
   return CHARACTER_BY_VARIANT.get(base) ?? base;
 }
 
+function cacheFoldedCode(code: number): number {
+  const foldedCode = foldCharacter(String.fromCharCode(code)).charCodeAt(0) || IGNORED_CODE;
+  foldedCodeByCode[code] = foldedCode;
+  return foldedCode;
+}
+
 function foldCharacters(text: string): string {
   const foldedCodes: number[] = [];
   for (let index = 0, length = text.length; index < length; index += 1) {
     const code = text.charCodeAt(index);
-    const foldedCode = (foldedCodeByCode[code] ??=
-      foldCharacter(text.charAt(index)).charCodeAt(0) || DROPPED_CODE);
-    if (foldedCode !== DROPPED_CODE) foldedCodes.push(foldedCode);
+    const foldedCode = foldedCodeByCode[code] || cacheFoldedCode(code);
+    if (foldedCode !== IGNORED_CODE) foldedCodes.push(foldedCode);
   }
   return String.fromCharCode.apply(null, foldedCodes);
 }

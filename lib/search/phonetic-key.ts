@@ -1,7 +1,9 @@
+import { invertCharacterGroups } from './character-groups';
+
 /**
  * Each sound class, with its Latin and normalised Devanagari letters. The classes merge what
  * English spellings or the Tamil script leave open: voicing, aspiration and place of articulation.
- * Letters outside every class, such as a, h and y, carry no sound in a key.
+ * Letters outside every class, such as a and h, carry no sound in a key.
  */
 const LETTERS_BY_SOUND: Record<string, string> = {
   k: 'kgqकखगघ',
@@ -11,15 +13,11 @@ const LETTERS_BY_SOUND: Record<string, string> = {
   n: 'nmनम',
   r: 'rऋर\u0943',
   l: 'lल',
-  i: 'ieइएऐ\u093f\u0947\u0948',
+  i: 'ieyयइएऐ\u093f\u0947\u0948',
   u: 'uoउओऔ\u0941\u094b\u094c',
 };
 
-const SOUND_BY_LETTER = new Map(
-  Object.entries(LETTERS_BY_SOUND).flatMap(([sound, letters]) =>
-    letters.split('').map((letter) => [letter, sound] as const),
-  ),
-);
+const SOUND_BY_LETTER = invertCharacterGroups(LETTERS_BY_SOUND);
 
 /** Gives a name about the same key in Latin and in Indic script. `text` must be normalised. */
 export function computePhoneticKey(text: string): string {
