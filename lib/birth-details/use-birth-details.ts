@@ -1,9 +1,13 @@
 import { useMemo } from 'react';
 
-import { useStoredField } from '@/lib/storage/use-persistent-store';
+import { useIsStoreLoaded, useStoredField } from '@/lib/storage/use-persistent-store';
 
 import { BIRTH_DETAILS_STORE, type BirthDetails } from './birth-details-store';
 import { type BirthResult, computeBirthResult, type SavedBirthStar } from './birth-result';
+
+export function useIsBirthDetailsLoaded(): boolean {
+  return useIsStoreLoaded(BIRTH_DETAILS_STORE);
+}
 
 export function useBirthDetails(): BirthDetails | null {
   return useStoredField(BIRTH_DETAILS_STORE, 'details');

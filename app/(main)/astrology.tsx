@@ -1,0 +1,1 @@
+export { AstrologyScreen as default } from '@/components/astrology/AstrologyScreen';

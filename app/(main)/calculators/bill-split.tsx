@@ -1,0 +1,1 @@
+export { BillSplitScreen as default } from '@/components/calculators/BillSplitScreen';

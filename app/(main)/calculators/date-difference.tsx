@@ -1,0 +1,1 @@
+export { DateDifferenceScreen as default } from '@/components/calculators/DateDifferenceScreen';

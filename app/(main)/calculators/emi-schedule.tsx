@@ -1,0 +1,1 @@
+export { EmiScheduleScreen as default } from '@/components/calculators/EmiScheduleScreen';

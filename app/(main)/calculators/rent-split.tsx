@@ -1,0 +1,1 @@
+export { RentSplitScreen as default } from '@/components/calculators/RentSplitScreen';

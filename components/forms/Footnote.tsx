@@ -1,0 +1,9 @@
+import { Text } from '@/components/ui/Text';
+
+export function Footnote({ children }: { children: string }) {
+  return (
+    <Text size="small" color="mutedForeground" className="mx-1">
+      {children}
+    </Text>
+  );
+}

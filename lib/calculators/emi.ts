@@ -1,0 +1,138 @@
+import { assertInteger, assertNumber } from './assertions';
+import { MONTHS_PER_YEAR } from './date-span';
+import { FIELD_RULES } from './field-rules';
+import { convertToPaise, divideRounded, PAISE_PER_RUPEE } from './money';
+
+export type Instalment = {
+  paymentPaise: number;
+  principalPaise: number;
+  interestPaise: number;
+  /** What remains after this payment. */
+  balancePaise: number;
+};
+
+export type Emi = {
+  emiPaise: number;
+  principalPaise: number;
+  /** The totals are sums over `schedule`. */
+  interestPaise: number;
+  totalPaise: number;
+  schedule: Instalment[];
+  /** Whether every payment but the last equals `emiPaise`. */
+  hasLevelPayments: boolean;
+};
+
+/** The monthly rate is `rateNumerator / RATE_DENOMINATOR`. */
+type Loan = { principalPaise: number; rateNumerator: bigint; monthCount: number };
+
+const RATE_UNITS_PER_PERCENT = 1e12;
+const RATE_DENOMINATOR = BigInt(100 * MONTHS_PER_YEAR * RATE_UNITS_PER_PERCENT);
+
+// The limits of the difference between the EMI and the last payment.
+const MAX_ADJUSTMENT_RATIO = 0.01;
+const MAX_ADJUSTMENT_PAISE = 100 * PAISE_PER_RUPEE;
+
+/** P·r·(1+r)^n / ((1+r)^n − 1) in exact integers, rounded once. */
+function computeEmiPaise({ principalPaise, rateNumerator, monthCount }: Loan): number {
+  const principal = BigInt(principalPaise);
+  const exponent = BigInt(monthCount);
+  if (rateNumerator === 0n) return divideRounded(principal, exponent);
+
+  const growthNumerator = (RATE_DENOMINATOR + rateNumerator) ** exponent;
+  const growthDenominator = RATE_DENOMINATOR ** exponent;
+  return divideRounded(
+    principal * rateNumerator * growthNumerator,
+    RATE_DENOMINATOR * (growthNumerator - growthDenominator),
+  );
+}
+
+function computeInterestPaise(loan: Loan, balancePaise: number): number {
+  return divideRounded(BigInt(balancePaise) * loan.rateNumerator, RATE_DENOMINATOR);
+}
+
+function createInstalment(
+  openingBalancePaise: number,
+  principalPaise: number,
+  interestPaise: number,
+): Instalment {
+  return {
+    paymentPaise: principalPaise + interestPaise,
+    principalPaise,
+    interestPaise,
+    balancePaise: openingBalancePaise - principalPaise,
+  };
+}
+
+/**
+ * Pays the EMI each month and settles the rounding in the last payment, as lenders do. Returns
+ * `null` when the EMI's rounding, compounded over the loan, is too large for one payment.
+ */
+function createLevelSchedule(loan: Loan, emiPaise: number): Instalment[] | null {
+  const schedule: Instalment[] = [];
+  let balancePaise = loan.principalPaise;
+  while (schedule.length < loan.monthCount - 1) {
+    const interestPaise = computeInterestPaise(loan, balancePaise);
+    const instalment = createInstalment(balancePaise, emiPaise - interestPaise, interestPaise);
+    if (instalment.balancePaise <= 0) return null;
+    schedule.push(instalment);
+    balancePaise = instalment.balancePaise;
+  }
+
+  const last = createInstalment(
+    balancePaise,
+    balancePaise,
+    computeInterestPaise(loan, balancePaise),
+  );
+  const tolerancePaise = Math.min(emiPaise * MAX_ADJUSTMENT_RATIO, MAX_ADJUSTMENT_PAISE);
+  return Math.abs(last.paymentPaise - emiPaise) <= tolerancePaise ? [...schedule, last] : null;
+}
+
+/** The fraction of the principal that an unrounded EMI leaves with `remainingCount` months to go. */
+function computeRemainingFraction(loan: Loan, remainingCount: number): number {
+  if (loan.rateNumerator === 0n) return remainingCount / loan.monthCount;
+  const logGrowth = Math.log1p(Number(loan.rateNumerator) / Number(RATE_DENOMINATOR));
+  return Math.expm1(-remainingCount * logGrowth) / Math.expm1(-loan.monthCount * logGrowth);
+}
+
+/** Follows the balances of the unrounded EMI, so each payment is within two paise of the EMI. */
+function createVaryingSchedule(loan: Loan): Instalment[] {
+  const schedule: Instalment[] = [];
+  let balancePaise = loan.principalPaise;
+  for (let remainingCount = loan.monthCount - 1; remainingCount >= 0; remainingCount -= 1) {
+    const nextBalancePaise = Math.round(
+      loan.principalPaise * computeRemainingFraction(loan, remainingCount),
+    );
+    const interestPaise = computeInterestPaise(loan, balancePaise);
+    schedule.push(createInstalment(balancePaise, balancePaise - nextBalancePaise, interestPaise));
+    balancePaise = nextBalancePaise;
+  }
+  return schedule;
+}
+
+/** The monthly payment of a reducing-balance loan, and a schedule that ends at exactly zero. */
+export function computeEmi(
+  principalRupees: number,
+  annualRatePercent: number,
+  monthCount: number,
+): Emi {
+  assertNumber('principalRupees', principalRupees, FIELD_RULES.principal);
+  assertNumber('annualRatePercent', annualRatePercent, FIELD_RULES.annualRate);
+  assertInteger('monthCount', monthCount, FIELD_RULES.monthCount);
+
+  const principalPaise = convertToPaise(principalRupees);
+  const rateNumerator = BigInt(Math.round(annualRatePercent * RATE_UNITS_PER_PERCENT));
+  const loan = { principalPaise, rateNumerator, monthCount };
+
+  const emiPaise = computeEmiPaise(loan);
+  const levelSchedule = createLevelSchedule(loan, emiPaise);
+  const schedule = levelSchedule ?? createVaryingSchedule(loan);
+  const interestPaise = schedule.reduce((sum, instalment) => sum + instalment.interestPaise, 0);
+  return {
+    emiPaise,
+    principalPaise,
+    interestPaise,
+    totalPaise: principalPaise + interestPaise,
+    schedule,
+    hasLevelPayments: levelSchedule !== null,
+  };
+}
