@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -19,6 +20,7 @@ import {
 import { usePlayback, usePlaybackController } from '@/lib/playback/use-playback';
 import { getStationName } from '@/lib/station-names';
 import { useColors } from '@/lib/theme/use-colors';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { StatusIndicator } from './StatusIndicator';
 import { useSleepTimeLeft } from './use-sleep-time-left';
@@ -84,23 +86,27 @@ function PlayerBar({ item }: { item: PlaybackItem }) {
   const shadow = useFloatingShadow();
   const controller = usePlaybackController();
   const status = usePlayback(({ radio }) => radio.status);
+  const isLargeText = useIsLargeText();
 
   return (
     <View role="group" aria-label={t('radio.player')} className="rounded-hero" style={shadow}>
-      <View className="min-h-16 flex-row items-center gap-1 overflow-hidden rounded-hero py-1.5 pe-2 ps-3.5">
+      <View className="min-h-16 justify-center overflow-hidden rounded-hero py-1.5 pe-2 ps-3.5">
         <Gradient colors={[colors.heroStart, colors.heroEnd]} />
-        <StatusIndicator status={status} color="primary" />
-        <View accessible className="ms-2 flex-1">
-          <StationTitle item={item} />
-          <StatusLine status={status} />
+        <View className="flex-row items-center gap-1">
+          {!isLargeText && <StatusIndicator status={status} color="primary" />}
+          <View accessible className={clsx('flex-1', !isLargeText && 'ms-2')}>
+            <StationTitle item={item} />
+            {!isLargeText && <StatusLine status={status} />}
+          </View>
+          <PlayButton status={status} />
+          <IconButton
+            icon={Square}
+            variant="hero"
+            label={t('radio.stop')}
+            onPress={() => controller.stop('radio')}
+          />
         </View>
-        <PlayButton status={status} />
-        <IconButton
-          icon={Square}
-          variant="hero"
-          label={t('radio.stop')}
-          onPress={() => controller.stop('radio')}
-        />
+        {isLargeText && <StatusLine status={status} />}
       </View>
     </View>
   );

@@ -17,7 +17,7 @@ import {
 } from './cache-files';
 import type { Channel, Horoscope, Station } from './entries';
 
-const DOWNLOAD_STALE_TIME_MS = MS_PER_HOUR;
+const LIST_STALE_TIME_MS = MS_PER_HOUR;
 const NO_ENTRIES: readonly never[] = [];
 
 /**
@@ -40,6 +40,8 @@ export type CatalogState<Entry> = {
 type CatalogSource<Entry> = {
   file: CacheFile<Entry>;
   fetchEntries: () => Promise<Entry[]>;
+  /** How long a successful download counts as fresh. */
+  staleTimeMs?: number;
   /** A change of this value starts a new download. */
   revision?: string;
   /** Whether the cached entries cannot change, which rules out any download. */
@@ -50,6 +52,7 @@ type CatalogSource<Entry> = {
 function useCatalog<Entry>({
   file,
   fetchEntries,
+  staleTimeMs = LIST_STALE_TIME_MS,
   revision,
   isFinal,
 }: CatalogSource<Entry>): CatalogState<Entry> {
@@ -76,7 +79,7 @@ function useCatalog<Entry>({
     queryKey: ['download', file.name, revision],
     queryFn: downloadList,
     enabled: canDownload,
-    staleTime: DOWNLOAD_STALE_TIME_MS,
+    staleTime: staleTimeMs,
   });
 
   function refresh(): void {
@@ -126,6 +129,8 @@ export function useHoroscope(): CatalogState<Horoscope> {
   return useCatalog({
     file: getHoroscopeFile(language),
     fetchEntries,
+    // Only `isFinal` prevents a download: after a clock change, a fetched day may be needed again.
+    staleTimeMs: 0,
     revision: today,
     isFinal: (entries) => entries[0]?.date === today,
   });
