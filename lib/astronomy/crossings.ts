@@ -6,16 +6,15 @@ import type { TimeFunction } from './series';
 /** An angle that always increases with time, at a rate close to `meanDegreesPerDay`. */
 export type Angle = { getDegrees: TimeFunction; meanDegreesPerDay: number };
 
-/**
- * The search stops at a step this small, which leaves an error far under a millisecond. It must
- * exceed the jump between two adjacent expansions of a series, or a root there would never settle.
- */
+/** The search stops at a step this small, which typically leaves an error under a millisecond. */
 const STEP_TOLERANCE_MS = 500;
 const MAX_ITERATIONS = 20;
+/** Adjacent expansions of a series differ by less than this (0.36″) where they meet. */
+const MAX_JUMP_DEGREES = 0.0001;
 
 /**
  * The secant method, from `startInstant`, at which `angle` is `startErrorDegrees` past the target.
- * The result is rounded up to a millisecond, so the angle has reached the target at that instant.
+ * The result is rounded up to a whole millisecond.
  */
 function findCrossing(
   angle: Angle,
@@ -31,6 +30,11 @@ function findCrossing(
     instant += stepMs;
     if (Math.abs(stepMs) < STEP_TOLERANCE_MS) return Math.ceil(instant);
     const nextErrorDegrees = normalizeSignedDegrees(angle.getDegrees(instant) - targetDegrees);
+    // A target inside such a jump has no exact crossing, and the error stops shrinking.
+    const nextErrorSize = Math.abs(nextErrorDegrees);
+    if (nextErrorSize < MAX_JUMP_DEGREES && nextErrorSize >= Math.abs(errorDegrees)) {
+      return Math.ceil(instant);
+    }
     degreesPerMs = (nextErrorDegrees - errorDegrees) / stepMs;
     errorDegrees = nextErrorDegrees;
   }

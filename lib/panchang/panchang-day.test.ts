@@ -13,6 +13,8 @@ import {
 import reference from '@/tests/fixtures/panchang/swiss-ephemeris.json';
 
 const TOLERANCE_MS = 2000;
+/** Two searches for one instant start from different estimates. */
+const ROOT_TOLERANCE_MS = 100;
 
 const LIMBS = [
   { list: 'tithis', referenceKey: 'tithi', count: 30 },
@@ -98,9 +100,11 @@ describe.each(LIMBS)('the $list of any day', ({ list, count }) => {
   it('end with the span that opens the next day', () => {
     fc.assert(
       fc.property(dateArbitrary, locationArbitrary, (date, location) => {
-        expect(computePanchangDay(date, location)[list].at(-1)).toEqual(
-          computePanchangDay(addDays(date, 1), location)[list][0],
-        );
+        const lastSpan = computePanchangDay(date, location)[list].at(-1);
+        expect(computePanchangDay(addDays(date, 1), location)[list][0]).toEqual({
+          index: lastSpan?.index,
+          endsAt: matchInstant(lastSpan?.endsAt ?? NaN, ROOT_TOLERANCE_MS),
+        });
       }),
       PROPERTY_OPTIONS,
     );
