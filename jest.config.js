@@ -21,6 +21,12 @@ function createPlatformProject(platform) {
   return {
     ...sharedOptions,
     displayName: platform,
+    moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
+      // Metro uses this package's `react-native` field, which Jest ignores. The worklets of its
+      // CommonJS build capture all of React Native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', `${DEVICE_ADAPTER_TESTS}**/*.test.ts`],
     setupFilesAfterEnv: ['<rootDir>/tests/setup.ts'],

@@ -14,11 +14,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 
 const DESTINATIONS = [
-  { name: 'astrology', icon: Sparkles },
-  { name: 'calculators', icon: Calculator },
-  { name: 'reminders', icon: Bell },
-  { name: 'festivals', icon: CalendarSearch },
-  { name: 'settings', icon: Settings },
+  { name: 'astrology', titleKey: 'astrology.title', icon: Sparkles },
+  { name: 'calculators', titleKey: 'calculators.title', icon: Calculator },
+  { name: 'reminders', titleKey: 'reminders.title', icon: Bell },
+  { name: 'festivals', titleKey: 'calendar.find.title', icon: CalendarSearch },
+  { name: 'settings', titleKey: 'settings.title', icon: Settings },
 ] as const;
 
 export function MoreScreen() {
@@ -29,11 +29,11 @@ export function MoreScreen() {
     <Screen header={<ScreenHeader title={t('tabs.more')} />}>
       <TodayReadingCard />
       <ListCard>
-        {DESTINATIONS.map(({ name, icon }) => (
+        {DESTINATIONS.map(({ name, titleKey, icon }) => (
           <ListRow
             key={name}
             icon={icon}
-            title={t(`${name}.title`)}
+            title={t(titleKey)}
             subtitle={
               name === 'reminders' && nextReminderText ? nextReminderText : t(`more.${name}`)
             }

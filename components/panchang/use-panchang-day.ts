@@ -1,17 +1,16 @@
+import { groupOccurrences } from '@/components/calendar/occurrence-groups';
 import { memoizeRecent } from '@/lib/cache/memoize-recent';
 import {
   type CalendarStyle,
   computeRegionalDate,
   type FestivalOccurrence,
-  isFastingDay,
-  isOwnFestival,
   listFestivalsBetween,
   type RegionalDate,
 } from '@/lib/calendar';
 import type { City } from '@/lib/cities';
 import { addDays, isSupportedDate } from '@/lib/civil-date';
-import { useLanguage } from '@/lib/i18n/use-language';
 import { computePanchangDay, type PanchangDay } from '@/lib/panchang';
+import { useReader } from '@/lib/reminders/use-reader';
 import { useCalendarStyle, useCity } from '@/lib/settings/use-settings';
 
 /** Fasting days that would only repeat a festival's name, as Sankranti does Makar Sankranti's. */
@@ -54,18 +53,10 @@ export function useRegionalDate(date: string): RegionalDate {
 
 /** `own` holds the reader's festivals and the fasting days; `otherCount` counts the rest. */
 export function useDayFestivals(date: string): { own: FestivalOccurrence[]; otherCount: number } {
-  const city = useCity();
-  const reader = { languageCode: useLanguage(), stateCode: city.stateCode };
-  const occurrences = getOccurrences(date, city, useCalendarStyle());
-  const festivals = occurrences.filter(({ festivalId }) => !isFastingDay(festivalId));
-  const ownFestivals = festivals.filter(({ festivalId }) => isOwnFestival(festivalId, reader));
-  const fastingDays = occurrences.filter(
-    ({ festivalId }) =>
-      isFastingDay(festivalId) &&
-      (ownFestivals.length === 0 || !FESTIVAL_BASE_DAY_IDS.includes(festivalId)),
+  const occurrences = getOccurrences(date, useCity(), useCalendarStyle());
+  const { own, fasting, other } = groupOccurrences(occurrences, useReader());
+  const fastingDays = fasting.filter(
+    ({ festivalId }) => own.length === 0 || !FESTIVAL_BASE_DAY_IDS.includes(festivalId),
   );
-  return {
-    own: [...ownFestivals, ...fastingDays],
-    otherCount: festivals.length - ownFestivals.length,
-  };
+  return { own: [...own, ...fastingDays], otherCount: other.length };
 }

@@ -105,17 +105,19 @@ type FieldProps = InputProps & {
   prefix?: string;
   suffix?: string;
   error?: string;
+  /** Marks the field without a message of its own. */
+  hasError?: boolean;
   className?: string;
 };
 
-export function Field({ prefix, suffix, error, className, ...inputProps }: FieldProps) {
+export function Field({ prefix, suffix, error, hasError, className, ...inputProps }: FieldProps) {
   return (
     <View className={clsx('gap-1', className)}>
       <FieldLabel>{inputProps.label}</FieldLabel>
       <InputBox
         {...inputProps}
         weight="semibold"
-        hasError={Boolean(error)}
+        hasError={hasError ?? Boolean(error)}
         leading={prefix ? <Text weight="semibold">{prefix}</Text> : null}
         trailing={
           suffix ? (

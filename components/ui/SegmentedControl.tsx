@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 type SegmentedControlProps<Value> = {
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
 };
 
