@@ -20,9 +20,9 @@ import {
   type SeriesId,
 } from './reminders-store';
 import {
+  createOccurrenceMatcher,
   getSeriesId,
   isOccurrenceSelected,
-  isSameOccurrence,
   removeKeysBefore,
   setOccurrenceSelected,
   setSeriesSelected,
@@ -209,7 +209,7 @@ export function createRemindersController(dependencies: Dependencies): Reminders
     const target: SelectionTarget = {
       isSelected: (selection, reader) => isOccurrenceSelected(selection, key, reader),
       setSelected: (selection, isSelected) => setOccurrenceSelected(selection, key, isSelected),
-      covers: (reminder) => isSameOccurrence(reminder, key),
+      covers: createOccurrenceMatcher(key),
     };
     return setTarget(target, isOn);
   }

@@ -7,12 +7,12 @@ import { createFormatter } from '@/lib/format';
 import { createTerms } from '@/lib/i18n/terms';
 import type { NotificationRequest } from '@/lib/services/notifications';
 
-import type { Reminder } from './planner';
+import type { ScheduledReminder } from './planner';
 
 const notificationDataSchema = z.object({ date: z.custom<string>(isSupportedDate) });
 
 export function buildNotification(
-  reminder: Reminder,
+  reminder: ScheduledReminder,
   location: CalendarLocation,
   t: TFunction,
 ): NotificationRequest {

@@ -21,7 +21,7 @@ import { getMaxShiftDays } from './selection';
 
 const SERIES_HORIZON_DAYS = 366;
 /** The horizon is computed and cached in blocks of this many days, each well within a frame. */
-const BLOCK_DAYS = 16;
+export const SERIES_BLOCK_DAYS = 16;
 const TIME_SLICE_MS = 6;
 
 export type OccurrenceResolver = (selection: ReminderSelection) => Promise<ResolvedOccurrences>;
@@ -82,12 +82,16 @@ export function createOccurrenceResolver(
     const firstDay = getIstDayNumber(clock.now());
     const lastDay = firstDay + SERIES_HORIZON_DAYS;
     const occurrences: FestivalOccurrence[] = [];
-    for (let index = Math.floor(firstDay / BLOCK_DAYS); index * BLOCK_DAYS <= lastDay; index++) {
+    for (
+      let index = Math.floor(firstDay / SERIES_BLOCK_DAYS);
+      index * SERIES_BLOCK_DAYS <= lastDay;
+      index++
+    ) {
       let block = blocksByIndex.get(index);
       if (!block) {
         await yieldAfterTimeSlice();
-        const startDate = toSupportedDate(index * BLOCK_DAYS);
-        const endDate = toSupportedDate((index + 1) * BLOCK_DAYS - 1);
+        const startDate = toSupportedDate(index * SERIES_BLOCK_DAYS);
+        const endDate = toSupportedDate((index + 1) * SERIES_BLOCK_DAYS - 1);
         block = listFestivalsBetween(startDate, endDate, location, style);
         blocksByIndex.set(index, block);
       }

@@ -2,7 +2,7 @@ import type { FestivalOccurrence, Reader } from '@/lib/calendar';
 import { MS_PER_DAY, MS_PER_HOUR, toDayNumber } from '@/lib/civil-date';
 
 import type { OccurrenceKey, ReminderSelection } from './reminders-store';
-import { containsOccurrence, isInSelectedSeries } from './selection';
+import { createOccurrenceMatcher, isInSelectedSeries } from './selection';
 
 export const REMINDER_HOUR = 18;
 /** iOS keeps 64 pending notifications. */
@@ -11,13 +11,14 @@ export const MAX_SCHEDULED_COUNT = 60;
 const LATE_DELIVERY_MS = (24 - REMINDER_HOUR) * MS_PER_HOUR;
 
 /** `id` is also the notification's identifier. */
-export type Reminder = FestivalOccurrence & { id: string; notifyAt: number };
+export type Reminder = FestivalOccurrence & { id: string };
+export type ScheduledReminder = Reminder & { notifyAt: number };
 
 export type ReminderPlan = {
   /** Every future reminder, earliest first. */
   reminders: Reminder[];
   /** The earliest reminders, which the system should hold. The rest wait for a later plan. */
-  scheduled: Reminder[];
+  scheduled: ScheduledReminder[];
   /** Reminders that fell due this evening: neither scheduled again nor cancelled. */
   dueIds: string[];
 };
@@ -38,8 +39,9 @@ type PlanInput = {
   getUtcOffsetMs: (instant: number) => number;
 };
 
+/** The date comes first, so ids sort chronologically. */
 export function getReminderId({ festivalId, date }: OccurrenceKey): string {
-  return `${festivalId}:${date}`;
+  return `${date}:${festivalId}`;
 }
 
 /** The instant at which the phone's clock shows 18:00 on the day before `date`. */
@@ -49,29 +51,45 @@ export function getNotifyAt(date: string, getUtcOffsetMs: (instant: number) => n
   return wallTime - getUtcOffsetMs(wallTime - getUtcOffsetMs(wallTime));
 }
 
+function listSeriesOccurrences({
+  selection,
+  occurrences,
+  reader,
+}: PlanInput): FestivalOccurrence[] {
+  const members = occurrences.upcoming.filter(({ festivalId }) =>
+    isInSelectedSeries(selection, festivalId, reader),
+  );
+  const excluded = new Set(
+    selection.exclusions.map((key) => members.find(createOccurrenceMatcher(key))),
+  );
+  return members.filter((occurrence) => !excluded.has(occurrence));
+}
+
 /** Decides which reminders exist and which of them the system should hold. */
 export function planReminders(input: PlanInput): ReminderPlan {
-  const { selection, occurrences, reader, now, getUtcOffsetMs } = input;
-  const seriesOccurrences = occurrences.upcoming.filter(
-    (occurrence) =>
-      isInSelectedSeries(selection, occurrence.festivalId, reader) &&
-      !containsOccurrence(selection.exclusions, occurrence),
-  );
+  const { occurrences, now, getUtcOffsetMs } = input;
+  const occurrencesById = new Map<string, FestivalOccurrence>();
+  for (const occurrence of [...listSeriesOccurrences(input), ...occurrences.singles])
+    occurrencesById.set(getReminderId(occurrence), occurrence);
 
-  const remindersById = new Map<string, Reminder>();
-  for (const occurrence of [...occurrences.singles, ...seriesOccurrences]) {
-    const id = getReminderId(occurrence);
-    const notifyAt = getNotifyAt(occurrence.date, getUtcOffsetMs);
-    remindersById.set(id, { ...occurrence, id, notifyAt });
+  const selectedReminders = [...occurrencesById]
+    .map(([id, occurrence]) => ({ ...occurrence, id }))
+    .sort((left, right) => (left.id < right.id ? -1 : 1));
+
+  const plan: ReminderPlan = { reminders: [], scheduled: [], dueIds: [] };
+  for (const reminder of selectedReminders) {
+    // Reading the time zone is slow on Hermes, and every reminder past the limit is in the future.
+    if (plan.scheduled.length === MAX_SCHEDULED_COUNT) {
+      plan.reminders.push(reminder);
+      continue;
+    }
+    const notifyAt = getNotifyAt(reminder.date, getUtcOffsetMs);
+    if (notifyAt > now) {
+      plan.reminders.push(reminder);
+      plan.scheduled.push({ ...reminder, notifyAt });
+    } else if (notifyAt + LATE_DELIVERY_MS > now) {
+      plan.dueIds.push(reminder.id);
+    }
   }
-
-  const currentReminders = [...remindersById.values()]
-    .filter(({ notifyAt }) => notifyAt + LATE_DELIVERY_MS > now)
-    .sort((left, right) => left.notifyAt - right.notifyAt || (left.id < right.id ? -1 : 1));
-  const reminders = currentReminders.filter(({ notifyAt }) => notifyAt > now);
-  return {
-    reminders,
-    scheduled: reminders.slice(0, MAX_SCHEDULED_COUNT),
-    dueIds: currentReminders.filter(({ notifyAt }) => notifyAt <= now).map(({ id }) => id),
-  };
+  return plan;
 }

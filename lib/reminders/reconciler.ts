@@ -1,6 +1,6 @@
 import type { NotificationRequest, Notifications } from '@/lib/services/notifications';
 
-import type { Reminder, ReminderPlan } from './planner';
+import type { ReminderPlan, ScheduledReminder } from './planner';
 
 type ReconcileInput = {
   plan: ReminderPlan;
@@ -9,7 +9,7 @@ type ReconcileInput = {
   /** The language of `channelName` and of the texts that `buildRequest` returns. */
   language: string;
   channelName: string;
-  buildRequest: (reminder: Reminder) => NotificationRequest;
+  buildRequest: (reminder: ScheduledReminder) => NotificationRequest;
 };
 
 export type ReconcileResult = {
@@ -43,11 +43,11 @@ export function createReconciler(notifications: Notifications): Reconciler {
       hasError = true;
     }
 
-    function getVersion({ notifyAt }: Reminder): string {
+    function getVersion({ notifyAt }: ScheduledReminder): string {
       return `${notifyAt} ${language}`;
     }
 
-    function listOutdatedReminders(): Reminder[] {
+    function listOutdatedReminders(): ScheduledReminder[] {
       if (!hasPermission) return [];
       return plan.scheduled.filter(
         (reminder) => versionsById.get(reminder.id) !== getVersion(reminder),
@@ -61,7 +61,7 @@ export function createReconciler(notifications: Notifications): Reconciler {
       }
     }
 
-    async function scheduleReminder(reminder: Reminder): Promise<void> {
+    async function scheduleReminder(reminder: ScheduledReminder): Promise<void> {
       await notifications.schedule(buildRequest(reminder));
       versionsById.set(reminder.id, getVersion(reminder));
     }

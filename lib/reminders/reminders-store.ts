@@ -10,7 +10,7 @@ export type SeriesId = (typeof SERIES_IDS)[number];
 
 const occurrenceKeySchema = z.object({
   festivalId: z.custom<FestivalId>(isFestivalId),
-  /** The festival's date when it was selected. It is never rewritten; see `isSameOccurrence`. */
+  /** The festival's date when it was selected. It is never rewritten; see `createOccurrenceMatcher`. */
   date: z.custom<string>(isSupportedDate),
 });
 

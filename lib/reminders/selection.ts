@@ -1,5 +1,5 @@
 import { type FestivalId, isFastingDay, isMainFestival, type Reader } from '@/lib/calendar';
-import { countDaysBetween } from '@/lib/civil-date';
+import { fromDayNumber, toDayNumber } from '@/lib/civil-date';
 
 import type { OccurrenceKey, ReminderSelection, SeriesId } from './reminders-store';
 
@@ -13,16 +13,14 @@ export function getMaxShiftDays(festivalId: FestivalId): number {
   return isFastingDay(festivalId) ? MAX_FASTING_SHIFT_DAYS : MAX_FESTIVAL_SHIFT_DAYS;
 }
 
-/** Whether both keys name one occurrence, though their dates may come from different cities. */
-export function isSameOccurrence(left: OccurrenceKey, right: OccurrenceKey): boolean {
-  return (
-    left.festivalId === right.festivalId &&
-    Math.abs(countDaysBetween(left.date, right.date)) <= getMaxShiftDays(left.festivalId)
-  );
-}
-
-export function containsOccurrence(keys: readonly OccurrenceKey[], key: OccurrenceKey): boolean {
-  return keys.some((other) => isSameOccurrence(other, key));
+/** Matches the keys that name the occurrence `key`, whichever city their dates come from. */
+export function createOccurrenceMatcher(key: OccurrenceKey): (other: OccurrenceKey) => boolean {
+  const maxShiftDays = getMaxShiftDays(key.festivalId);
+  const dayNumber = toDayNumber(key.date);
+  const firstDate = fromDayNumber(dayNumber - maxShiftDays);
+  const lastDate = fromDayNumber(dayNumber + maxShiftDays);
+  return ({ festivalId, date }) =>
+    festivalId === key.festivalId && date >= firstDate && date <= lastDate;
 }
 
 /** The only series that can contain `festivalId`. */
@@ -44,10 +42,11 @@ export function isOccurrenceSelected(
   key: OccurrenceKey,
   reader: Reader,
 ): boolean {
-  if (containsOccurrence(selection.singles, key)) return true;
+  const isSameOccurrence = createOccurrenceMatcher(key);
+  if (selection.singles.some(isSameOccurrence)) return true;
   return (
     isInSelectedSeries(selection, key.festivalId, reader) &&
-    !containsOccurrence(selection.exclusions, key)
+    !selection.exclusions.some(isSameOccurrence)
   );
 }
 
@@ -58,8 +57,9 @@ export function setOccurrenceSelected(
   isSelected: boolean,
 ): ReminderSelection {
   const key = { festivalId, date };
-  const singles = selection.singles.filter((other) => !isSameOccurrence(other, key));
-  const exclusions = selection.exclusions.filter((other) => !isSameOccurrence(other, key));
+  const isSameOccurrence = createOccurrenceMatcher(key);
+  const singles = selection.singles.filter((other) => !isSameOccurrence(other));
+  const exclusions = selection.exclusions.filter((other) => !isSameOccurrence(other));
   if (isSelected) singles.push(key);
   else if (selection.series.includes(getSeriesId(festivalId))) exclusions.push(key);
   return { series: selection.series, singles, exclusions };

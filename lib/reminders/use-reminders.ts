@@ -33,11 +33,17 @@ export function useReminderProblem(): ReminderProblem | null {
 
 /** The future reminders, earliest first; `null` until the first plan. */
 export function useUpcomingReminders(): Reminder[] | null {
+  const { clock } = useServices();
   const reminders = useRemindersState((state) => state.reminders);
-  const dueCount = useClockValue(
-    (now) => reminders?.filter(({ notifyAt }) => notifyAt <= now).length ?? 0,
+  // A plan is not repeated when 18:00 passes with the app open.
+  const firstIndex = useClockValue(
+    (now) =>
+      reminders?.findIndex(({ date }) => getNotifyAt(date, clock.getUtcOffsetMs) > now) ?? -1,
   );
-  return useMemo(() => reminders?.slice(dueCount) ?? null, [reminders, dueCount]);
+  return useMemo(
+    () => reminders && (firstIndex === -1 ? [] : reminders.slice(firstIndex)),
+    [reminders, firstIndex],
+  );
 }
 
 /** `expired` means that 18:00 on the day before has passed. */
