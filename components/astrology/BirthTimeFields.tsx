@@ -65,6 +65,7 @@ export function BirthTimeFields({ form, error, onChange }: BirthTimeFieldsProps)
               {...focusHandlers}
               label={t('birthStar.hour')}
               value={form.hourText}
+              placeholder="1–12"
               hasError={error === 'invalidHour'}
               onChangeText={handleHourChange}
             />
@@ -74,6 +75,7 @@ export function BirthTimeFields({ form, error, onChange }: BirthTimeFieldsProps)
               ref={minuteRef}
               label={t('birthStar.minute')}
               value={form.minuteText}
+              placeholder="00–59"
               hasError={error === 'invalidMinute'}
               onChangeText={(minuteText) => onChange({ minuteText })}
             />

@@ -61,15 +61,16 @@ export function GstScreen() {
         <View
           role="radiogroup"
           aria-label={t('calculators.gst.rate')}
-          className="flex-row flex-wrap gap-x-2"
+          className="-mx-1 flex-row flex-wrap"
         >
           {GST_RATES.map((rate) => (
-            <Chip
-              key={rate}
-              label={`${rate}%`}
-              isSelected={rate === form.rate}
-              onPress={() => updateForm({ rate })}
-            />
+            <View key={rate} className="min-w-[25%] px-1">
+              <Chip
+                label={`${rate}%`}
+                isSelected={rate === form.rate}
+                onPress={() => updateForm({ rate })}
+              />
+            </View>
           ))}
         </View>
       </View>

@@ -22,32 +22,44 @@ export type Emi = {
   hasLevelPayments: boolean;
 };
 
-/** The monthly rate is `rateNumerator / RATE_DENOMINATOR`. */
-type Loan = { principalPaise: number; rateNumerator: bigint; monthCount: number };
+type Fraction = { numerator: bigint; denominator: bigint };
+type Loan = { principalPaise: number; monthlyRate: Fraction; monthCount: number };
 
 const RATE_UNITS_PER_PERCENT = 1e12;
-const RATE_DENOMINATOR = BigInt(100 * MONTHS_PER_YEAR * RATE_UNITS_PER_PERCENT);
 
 // The limits of the difference between the EMI and the last payment.
 const MAX_ADJUSTMENT_RATIO = 0.01;
 const MAX_ADJUSTMENT_PAISE = 100 * PAISE_PER_RUPEE;
 
+function findGreatestCommonDivisor(left: bigint, right: bigint): bigint {
+  return right === 0n ? left : findGreatestCommonDivisor(right, left % right);
+}
+
+/** In lowest terms, which keeps its 600th power small: 8.5% a year is 17/2400 a month. */
+function toMonthlyRate(annualRatePercent: number): Fraction {
+  const numerator = BigInt(Math.round(annualRatePercent * RATE_UNITS_PER_PERCENT));
+  const denominator = BigInt(100 * MONTHS_PER_YEAR * RATE_UNITS_PER_PERCENT);
+  const divisor = findGreatestCommonDivisor(numerator, denominator);
+  return { numerator: numerator / divisor, denominator: denominator / divisor };
+}
+
 /** P·r·(1+r)^n / ((1+r)^n − 1) in exact integers, rounded once. */
-function computeEmiPaise({ principalPaise, rateNumerator, monthCount }: Loan): number {
+function computeEmiPaise({ principalPaise, monthlyRate, monthCount }: Loan): number {
+  const { numerator, denominator } = monthlyRate;
   const principal = BigInt(principalPaise);
   const exponent = BigInt(monthCount);
-  if (rateNumerator === 0n) return divideRounded(principal, exponent);
+  if (numerator === 0n) return divideRounded(principal, exponent);
 
-  const growthNumerator = (RATE_DENOMINATOR + rateNumerator) ** exponent;
-  const growthDenominator = RATE_DENOMINATOR ** exponent;
+  const growthNumerator = (denominator + numerator) ** exponent;
+  const growthDenominator = denominator ** exponent;
   return divideRounded(
-    principal * rateNumerator * growthNumerator,
-    RATE_DENOMINATOR * (growthNumerator - growthDenominator),
+    principal * numerator * growthNumerator,
+    denominator * (growthNumerator - growthDenominator),
   );
 }
 
-function computeInterestPaise(loan: Loan, balancePaise: number): number {
-  return divideRounded(BigInt(balancePaise) * loan.rateNumerator, RATE_DENOMINATOR);
+function computeInterestPaise({ monthlyRate }: Loan, balancePaise: number): number {
+  return divideRounded(BigInt(balancePaise) * monthlyRate.numerator, monthlyRate.denominator);
 }
 
 function createInstalment(
@@ -89,8 +101,9 @@ function createLevelSchedule(loan: Loan, emiPaise: number): Instalment[] | null 
 
 /** The fraction of the principal that an unrounded EMI leaves with `remainingCount` months to go. */
 function computeRemainingFraction(loan: Loan, remainingCount: number): number {
-  if (loan.rateNumerator === 0n) return remainingCount / loan.monthCount;
-  const logGrowth = Math.log1p(Number(loan.rateNumerator) / Number(RATE_DENOMINATOR));
+  const rate = Number(loan.monthlyRate.numerator) / Number(loan.monthlyRate.denominator);
+  if (rate === 0) return remainingCount / loan.monthCount;
+  const logGrowth = Math.log1p(rate);
   return Math.expm1(-remainingCount * logGrowth) / Math.expm1(-loan.monthCount * logGrowth);
 }
 
@@ -120,8 +133,7 @@ export function computeEmi(
   assertInteger('monthCount', monthCount, FIELD_RULES.monthCount);
 
   const principalPaise = convertToPaise(principalRupees);
-  const rateNumerator = BigInt(Math.round(annualRatePercent * RATE_UNITS_PER_PERCENT));
-  const loan = { principalPaise, rateNumerator, monthCount };
+  const loan = { principalPaise, monthlyRate: toMonthlyRate(annualRatePercent), monthCount };
 
   const emiPaise = computeEmiPaise(loan);
   const levelSchedule = createLevelSchedule(loan, emiPaise);
