@@ -40,7 +40,7 @@ export function VideoFailure({ status }: { status: keyof typeof FAILURES }) {
       </Text>
       <Button
         variant="accent"
-        icon={RotateCw}
+        icon={isLargeText ? undefined : RotateCw}
         label={t('common.retry')}
         onPress={() => controller.resume('tv')}
         className="max-w-full"

@@ -1,7 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useFloatingShadow } from '@/components/ui/use-floating-shadow';
@@ -10,8 +15,16 @@ import { useColors } from '@/lib/theme/use-colors';
 
 import type { Bounds, Drag } from './video-bounds';
 
-const TIMING = { duration: TRANSITION_MS };
 const FLOATING_RADIUS = 16;
+
+function useAnimatedNumber(target: number, durationMs: number): SharedValue<number> {
+  const value = useSharedValue(target);
+  useEffect(
+    () => value.set(withTiming(target, { duration: durationMs })),
+    [value, target, durationMs],
+  );
+  return value;
+}
 
 type VideoFrameProps = {
   bounds: Bounds;
@@ -24,7 +37,7 @@ type VideoFrameProps = {
 
 /** Animates between bounds. Its children stay mounted, so the stream does not restart. */
 export function VideoFrame({
-  bounds: { x, y, width, height },
+  bounds,
   isFloating,
   isFullScreen,
   onDragEnd,
@@ -32,34 +45,30 @@ export function VideoFrame({
 }: VideoFrameProps) {
   const colors = useColors();
   const shadow = useFloatingShadow();
-  const frame = useSharedValue({ x, y, width, height });
-  const dragOffset = useSharedValue({ x: 0, y: 0 });
-
-  useEffect(() => {
-    const target = { x, y, width, height };
-    // The system animates a rotation itself.
-    frame.set(isFullScreen ? target : withTiming(target, TIMING));
-  }, [frame, x, y, width, height, isFullScreen]);
+  // The system animates a rotation itself.
+  const durationMs = isFullScreen ? 0 : TRANSITION_MS;
+  const x = useAnimatedNumber(bounds.x, durationMs);
+  const y = useAnimatedNumber(bounds.y, durationMs);
+  const width = useAnimatedNumber(bounds.width, durationMs);
+  const height = useAnimatedNumber(bounds.height, durationMs);
 
   const pan = Gesture.Pan()
     .enabled(isFloating)
-    .onUpdate((event) => dragOffset.set({ x: event.translationX, y: event.translationY }))
+    .onChange(({ changeX, changeY }) => {
+      x.set(x.get() + changeX);
+      y.set(y.get() + changeY);
+    })
     .onEnd(({ translationX, translationY, velocityX, velocityY }) => {
-      const resting = frame.get();
-      frame.set({ ...resting, x: resting.x + translationX, y: resting.y + translationY });
-      dragOffset.set({ x: 0, y: 0 });
       // Heads back to the present corner, unless `onDragEnd` selects another.
-      frame.set(withTiming({ x, y, width, height }, TIMING));
+      x.set(withTiming(bounds.x, { duration: durationMs }));
+      y.set(withTiming(bounds.y, { duration: durationMs }));
       scheduleOnRN(onDragEnd, { translationX, translationY, velocityX, velocityY });
     });
 
   const frameStyle = useAnimatedStyle(() => ({
-    width: frame.get().width,
-    height: frame.get().height,
-    transform: [
-      { translateX: frame.get().x + dragOffset.get().x },
-      { translateY: frame.get().y + dragOffset.get().y },
-    ],
+    width: width.get(),
+    height: height.get(),
+    transform: [{ translateX: x.get() }, { translateY: y.get() }],
   }));
   const borderRadius = isFloating ? FLOATING_RADIUS : 0;
 
