@@ -21,7 +21,6 @@ def proxy(seeded_engine, monkeypatch):
     monkeypatch.setenv("DATABASE_URL", proxy.url.render_as_string(hide_password=False))
     with serve_in_background(proxy):
         yield proxy
-        proxy.restore_service()
 
 
 @pytest.fixture
@@ -29,6 +28,8 @@ def client(proxy, seeded_engine):
     with start_server() as client:
         wait_for_stored_week(seeded_engine)
         yield client
+        # The server waits for its stalled transactions when it stops.
+        proxy.restore_service()
 
 
 @with_each_outage

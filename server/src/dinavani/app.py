@@ -1,5 +1,6 @@
 """The ASGI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -30,7 +31,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[dict[str, object]]:
         "horoscope_loader": HoroscopeLoader(database),
     }
     scheduler.shutdown()
-    database.close()
+    await asyncio.to_thread(database.close)
 
 
 async def handle_database_unavailable(request: Request, error: Exception) -> JSONResponse:

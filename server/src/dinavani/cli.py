@@ -59,7 +59,7 @@ def report_database_errors() -> Iterator[None]:
         elif isinstance(error.orig, InsufficientPrivilege):
             remedy = "Set DATABASE_URL to a role with the missing privilege, or grant it"
         else:
-            remedy = "Start PostgreSQL, or set DATABASE_URL to a server that accepts your role"
+            remedy = "Start PostgreSQL, or set DATABASE_URL to a database that your role can open"
         exit_with_error(f"{remedy} ({describe_database_error(error)}).")
 
 
@@ -95,6 +95,8 @@ def serve_api(
         host=host,
         port=port,
         workers=workers,
+        # The default of 5 s kills a worker that is still importing on a busy host.
+        timeout_worker_healthcheck=30,
         access_log=False,
         log_config={**LOGGING_CONFIG, "loggers": loggers},
         # A WebSocket handshake is logged with the client's address even without an access log.

@@ -69,7 +69,8 @@ class Database:
             raise DatabaseUnavailableError(describe_database_error(error)) from error
 
     def close(self) -> None:
-        self._executor.shutdown(wait=False, cancel_futures=True)
+        """Cancel the queued transactions, and block until the running ones end."""
+        self._executor.shutdown(cancel_futures=True)
         self._engine.dispose()
 
 
