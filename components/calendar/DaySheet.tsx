@@ -1,4 +1,5 @@
 import Sun from 'lucide-react-native/icons/sun';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRegionalDate } from '@/components/panchang/use-panchang-day';
@@ -7,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { FestivalOccurrence } from '@/lib/calendar';
+import type { FestivalId, FestivalOccurrence } from '@/lib/calendar';
 import { splitDate } from '@/lib/civil-date';
 import { useIsDeviceOnIst, useToday } from '@/lib/clock/use-clock';
 import { useFormatter } from '@/lib/i18n/use-formatter';
@@ -21,10 +22,6 @@ import { openTab } from './open-tab';
 import { TithiCard } from './TithiCard';
 import { useCalendarDay } from './use-calendar-month';
 
-function renderCard(occurrence: FestivalOccurrence) {
-  return <OccurrenceCard key={occurrence.festivalId} occurrence={occurrence} />;
-}
-
 /** Open while it is mounted. `date` must be a supported date. */
 export function DaySheet({ date, onClose }: { date: string; onClose: () => void }) {
   const { t } = useTranslation();
@@ -36,7 +33,26 @@ export function DaySheet({ date, onClose }: { date: string; onClose: () => void 
   const day = useCalendarDay(date);
   const regionalDate = useRegionalDate(date);
   const { own, fasting, other } = groupOccurrences(day.occurrences, useReader());
+  const [blockedId, setBlockedId] = useState<FestivalId | null>(null);
+  const hasSwitches = date > today && day.occurrences.length > 0;
   const isThisYear = splitDate(date).year === splitDate(today).year;
+  const { lunarMonth } = regionalDate;
+  const regionalNames = [
+    terms.getRegionalMonthDay(regionalDate, style),
+    ...(lunarMonth ? [terms.getLunarMonthName(lunarMonth)] : []),
+    terms.getRegionalYearName(regionalDate),
+  ];
+
+  // The notice moves to the switch that was blocked, because the top may be scrolled away.
+  function renderCard(occurrence: FestivalOccurrence) {
+    const { festivalId } = occurrence;
+    return (
+      <Fragment key={festivalId}>
+        <OccurrenceCard occurrence={occurrence} onBlocked={() => setBlockedId(festivalId)} />
+        {festivalId === blockedId && <ReminderProblemNotice />}
+      </Fragment>
+    );
+  }
 
   function openPanchang(): void {
     onClose();
@@ -46,10 +62,10 @@ export function DaySheet({ date, onClose }: { date: string; onClose: () => void 
   return (
     <Sheet
       title={formatDate(date, isThisYear ? 'weekdayDayMonth' : 'full')}
-      subtitle={`${terms.getRegionalMonthDay(regionalDate, style)} · ${terms.getRegionalYearName(regionalDate)}`}
+      subtitle={regionalNames.join(' · ')}
       onClose={onClose}
     >
-      {date > today && day.occurrences.length > 0 && <ReminderProblemNotice />}
+      {hasSwitches && blockedId === null && <ReminderProblemNotice />}
       <TithiCard day={day} />
       {[...own, ...fasting].map(renderCard)}
       {!isDeviceOnIst && (

@@ -24,7 +24,7 @@ export function FestivalRow({ occurrence, onOpenDate, hasBell = false }: Festiva
   const { formatDate, formatRelativeDays } = useFormatter();
   const name = useTerms().getFestivalName(occurrence);
   const today = useToday();
-  // At a large text size the name needs the width, and the Day sheet has the same switch.
+  // At a large text size the name takes the width of the badge and the bell.
   const isLargeText = useIsLargeText();
   const { date } = occurrence;
   const dayCount = countDaysBetween(today, date);
@@ -32,10 +32,10 @@ export function FestivalRow({ occurrence, onOpenDate, hasBell = false }: Festiva
 
   return (
     <ListRow
-      leading={<DateBadge date={date} today={today} />}
+      leading={!isLargeText && <DateBadge date={date} today={today} />}
       title={name}
       subtitle={
-        Math.abs(dayCount) <= MAX_RELATIVE_DAYS
+        !isLargeText && Math.abs(dayCount) <= MAX_RELATIVE_DAYS
           ? formatRelativeDays(dayCount)
           : formatDate(date, 'dayMonthYear')
       }

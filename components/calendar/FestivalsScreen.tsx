@@ -19,6 +19,7 @@ import { MAX_YEAR, MIN_YEAR, splitDate } from '@/lib/civil-date';
 import { useToday } from '@/lib/clock/use-clock';
 import { useFormatter } from '@/lib/i18n/use-formatter';
 import { getReminderId } from '@/lib/reminders/planner';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { DaySheet } from './DaySheet';
 import { FestivalRow } from './FestivalRow';
@@ -68,42 +69,54 @@ export function FestivalsScreen() {
   const { formatDate } = useFormatter();
   const contentPadding = useContentPadding();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const [year, setYear] = useState(splitDate(today).year);
   const [filter, setFilter] = useState<FestivalFilter>('own');
   const [query, setQuery] = useState('');
   const [openDate, setOpenDate] = useState<string | null>(null);
   const occurrences = useYearFestivals(year, filter, query);
   const isSearching = query.trim() !== '';
+  const opensAtCurrentMonth = !isSearching && !isLargeText;
   const currentMonthIndex = occurrences.findIndex(({ date }) => date >= getMonthStart(today));
+
+  // At a large text size these scroll with the list, which would otherwise have no room.
+  const listControls = (
+    <View className="gap-2">
+      <YearStepper year={year} onChange={setYear} />
+      {!isSearching && (
+        <ChipRow label={t('calendar.find.filter')}>
+          {FILTERS.map((option) => (
+            <Chip
+              key={option.filter}
+              label={t(option.labelKey)}
+              isSelected={option.filter === filter}
+              onPress={() => setFilter(option.filter)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
 
   return (
     <ScreenFrame header={<ScreenHeader title={t('calendar.find.title')} onBack={navigateBack} />}>
       <View className="gap-2 px-4 pb-1">
         <SearchField label={t('calendar.find.search')} value={query} onChangeText={setQuery} />
-        <YearStepper year={year} onChange={setYear} />
-        {!isSearching && (
-          <ChipRow label={t('calendar.find.filter')}>
-            {FILTERS.map((option) => (
-              <Chip
-                key={option.filter}
-                label={t(option.labelKey)}
-                isSelected={option.filter === filter}
-                onPress={() => setFilter(option.filter)}
-              />
-            ))}
-          </ChipRow>
-        )}
+        {!isLargeText && listControls}
       </View>
       <FlashList
         // A new list opens at the current month, and search results at their top.
         key={`${year} ${isSearching ? 'search' : filter}`}
-        initialScrollIndex={!isSearching && currentMonthIndex > 0 ? currentMonthIndex : undefined}
+        initialScrollIndex={
+          opensAtCurrentMonth && currentMonthIndex > 0 ? currentMonthIndex : undefined
+        }
         data={occurrences}
         keyExtractor={getReminderId}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}
+        ListHeaderComponent={isLargeText ? listControls : null}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}

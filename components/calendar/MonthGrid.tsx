@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -8,33 +7,29 @@ import { Touchable } from '@/components/ui/Touchable';
 import { WeekdayRow } from '@/components/ui/WeekdayRow';
 import type { CalendarDay } from '@/lib/calendar';
 import { getWeekday, splitDate } from '@/lib/civil-date';
-import { useTerms } from '@/lib/i18n/use-terms';
-import { useReader } from '@/lib/reminders/use-reader';
 
-import { summarizeDay } from './day-summary';
+import type { DaySummary } from './day-summary';
 import { DayMarkShape } from './DayMarkShape';
+import { useDaySummaries } from './use-day-summaries';
 
 /** Slightly under a seventh, so that rounding never wraps the seventh cell. */
 const CELL_WIDTH_PERCENT = 14.28;
 
 type DayCellProps = {
-  day: CalendarDay;
+  day: DaySummary;
   today: string;
   isSelected: boolean;
   onOpenDate: (date: string) => void;
 };
 
 function DayCell({ day, today, isSelected, onOpenDate }: DayCellProps) {
-  const { t } = useTranslation();
-  const { getTithiAbbreviation } = useTerms();
-  const { marks, label } = summarizeDay(day, today, useReader(), t);
   const isToday = day.date === today;
   const todayColor = isToday ? 'secondaryForeground' : null;
   const numberColor = getWeekday(day.date) === 0 ? 'inauspicious' : 'foreground';
 
   return (
     <Touchable
-      label={label}
+      label={day.label}
       onPress={() => onOpenDate(day.date)}
       style={{ width: `${CELL_WIDTH_PERCENT}%` }}
     >
@@ -54,7 +49,7 @@ function DayCell({ day, today, isSelected, onOpenDate }: DayCellProps) {
           color={todayColor ?? 'mutedForeground'}
           className="-mt-0.5"
         >
-          {getTithiAbbreviation(day.tithiIndex)}
+          {day.tithiAbbreviation}
         </Text>
         <View className="min-h-3.5 flex-row items-center justify-center gap-0.5">
           {day.solarDay !== null && (
@@ -62,7 +57,7 @@ function DayCell({ day, today, isSelected, onOpenDate }: DayCellProps) {
               {day.solarDay}
             </Text>
           )}
-          {marks.map((mark) => (
+          {day.marks.map((mark) => (
             <DayMarkShape key={mark} mark={mark} isToday={isToday} />
           ))}
         </View>
@@ -77,6 +72,7 @@ type MonthGridProps = Pick<DayCellProps, 'today' | 'onOpenDate'> & {
 };
 
 export function MonthGrid({ days, selectedDate, ...cellProps }: MonthGridProps) {
+  const summaries = useDaySummaries(days, cellProps.today);
   const leadingCellCount = days[0] ? getWeekday(days[0].date) : 0;
   return (
     <Card className="px-0.5 py-1">
@@ -84,7 +80,7 @@ export function MonthGrid({ days, selectedDate, ...cellProps }: MonthGridProps) 
       <View className="flex-row flex-wrap">
         <View style={{ width: `${CELL_WIDTH_PERCENT * leadingCellCount}%` }} />
         {/* Keyed by index, so that a change of month updates the cells instead of remounting them. */}
-        {days.map((day, index) => (
+        {summaries.map((day, index) => (
           <DayCell key={index} day={day} isSelected={day.date === selectedDate} {...cellProps} />
         ))}
       </View>

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { addDays, MAX_DATE, MIN_DATE } from '@/lib/civil-date';
 import { useFormatter } from '@/lib/i18n/use-formatter';
+import { useLanguage } from '@/lib/i18n/use-language';
 import { useTerms } from '@/lib/i18n/use-terms';
 import { useCalendarStyle } from '@/lib/settings/use-settings';
 
@@ -27,6 +28,8 @@ type MonthHeaderProps = {
 export function MonthHeader({ monthStart, onStep, onSelectMonth }: MonthHeaderProps) {
   const { t } = useTranslation();
   const title = useFormatter().formatDate(monthStart, 'monthYear');
+  // Month names in the other scripts are too wide for the larger size at 360 points.
+  const titleSize = useLanguage() === 'en' ? 'headline' : 'title';
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -36,7 +39,7 @@ export function MonthHeader({ monthStart, onStep, onSelectMonth }: MonthHeaderPr
         onPress={() => setIsPickerOpen(true)}
         className="flex-1 flex-row items-center gap-1"
       >
-        <Text size="title" weight="semibold" aria-live="polite" className="shrink">
+        <Text size={titleSize} weight="semibold" aria-live="polite" className="shrink">
           {title}
         </Text>
         <Icon icon={ChevronDown} color="mutedForeground" />

@@ -22,8 +22,10 @@ import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 import { formatFastingTime } from './fasting-text';
 import { formatRule } from './rule-text';
 
+type OccurrenceCardProps = { occurrence: FestivalOccurrence; onBlocked: () => void };
+
 /** One festival or fasting day in the Day sheet, with its reminder switch unless it is past. */
-export function OccurrenceCard({ occurrence }: { occurrence: FestivalOccurrence }) {
+export function OccurrenceCard({ occurrence, onBlocked }: OccurrenceCardProps) {
   const { t } = useTranslation();
   const terms = useTerms();
   const city = useCity();
@@ -58,7 +60,7 @@ export function OccurrenceCard({ occurrence }: { occurrence: FestivalOccurrence 
           </Text>
         </View>
       </View>
-      {date >= today && <ReminderSwitchRow occurrence={occurrence} />}
+      {date >= today && <ReminderSwitchRow occurrence={occurrence} onBlocked={onBlocked} />}
     </ListCard>
   );
 }

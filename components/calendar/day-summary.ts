@@ -8,9 +8,10 @@ import { groupOccurrences } from './occurrence-groups';
 
 export type DayMark = 'fullMoon' | 'newMoon' | 'festival' | 'fast';
 
-export type DaySummary = {
+export type DaySummary = Pick<CalendarDay, 'date' | 'solarDay'> & {
   marks: DayMark[];
   tithiName: string;
+  tithiAbbreviation: string;
   /** The reader's own festivals, then the fasting days. */
   occurrenceNames: string[];
   /** What a screen reader announces: the date, the tithi and the festivals. */
@@ -44,5 +45,7 @@ export function summarizeDay(
     tithiName,
     ...occurrenceNames,
   ].join(', ');
-  return { marks, tithiName, occurrenceNames, label };
+  const { date, solarDay } = day;
+  const tithiAbbreviation = terms.getTithiAbbreviation(day.tithiIndex);
+  return { date, solarDay, marks, tithiName, tithiAbbreviation, occurrenceNames, label };
 }

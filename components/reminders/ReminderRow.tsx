@@ -35,13 +35,16 @@ export function ReminderRow({ reminder, onOpenDate }: ReminderRowProps) {
   const isSet = useRemindersState((state) => isDeliverable(state, reminder.id));
 
   const notifyDate = addDays(reminder.date, -1);
-  const isThisYear = splitDate(notifyDate).year === splitDate(today).year;
-  const subtitle = isSet
-    ? t('reminders.dateAtTime', {
-        date: formatDate(notifyDate, isThisYear ? 'dayMonth' : 'dayMonthYear'),
-        time,
-      })
+  const dateStyle =
+    splitDate(notifyDate).year === splitDate(today).year ? 'dayMonth' : 'dayMonthYear';
+  const subtitleWithBadge = isSet
+    ? t('reminders.dateAtTime', { date: formatDate(notifyDate, dateStyle), time })
     : t('reminders.notSet');
+  // Without the badge, the reminder's own date would be mistaken for the festival's.
+  const linesWithoutBadge = [
+    formatDate(reminder.date, dateStyle),
+    isSet ? t('reminders.dayBefore', { time }) : t('reminders.notSet'),
+  ];
 
   function deleteReminder(): void {
     void controller.setReminder(reminder, false);
@@ -61,7 +64,7 @@ export function ReminderRow({ reminder, onOpenDate }: ReminderRowProps) {
       >
         <View className="flex-row items-center bg-card pe-1">
           <Touchable
-            label={`${festival}, ${subtitle}`}
+            label={[festival, ...linesWithoutBadge].join(', ')}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={({ nativeEvent }) => {
               if (nativeEvent.actionName === 'delete') deleteReminder();
@@ -73,7 +76,7 @@ export function ReminderRow({ reminder, onOpenDate }: ReminderRowProps) {
             <View className="flex-1">
               <Text weight="semibold">{festival}</Text>
               <Text size="small" color={isSet ? 'mutedForeground' : 'inauspicious'}>
-                {subtitle}
+                {isLargeText ? linesWithoutBadge.join('\n') : subtitleWithBadge}
               </Text>
             </View>
           </Touchable>

@@ -15,8 +15,13 @@ import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 import { useReminderTimeText } from './use-reminder-time-text';
 import { useReportChange } from './use-report-change';
 
-/** "Remind me". Render a ReminderProblemNotice near it, which explains a blocked change. */
-export function ReminderSwitchRow({ occurrence }: { occurrence: FestivalOccurrence }) {
+type ReminderSwitchRowProps = {
+  occurrence: FestivalOccurrence;
+  /** Should show a ReminderProblemNotice near the switch. */
+  onBlocked: () => void;
+};
+
+export function ReminderSwitchRow({ occurrence, onBlocked }: ReminderSwitchRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const festival = useTerms().getFestivalName(occurrence);
@@ -25,7 +30,7 @@ export function ReminderSwitchRow({ occurrence }: { occurrence: FestivalOccurren
   const isEnabled = useSetting('remindersEnabled');
   const controller = useRemindersController();
   const status = useReminderStatus(occurrence);
-  const reportChange = useReportChange();
+  const reportChange = useReportChange(onBlocked);
 
   const subtitle =
     status === 'expired'

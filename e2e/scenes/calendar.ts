@@ -40,7 +40,7 @@ export const SCENES: Scene[] = [
     name: 'festivals',
     path: '/festivals',
     now: NOW,
-    reachState: (page) => page.getByRole('switch').first().waitFor(),
+    reachState: (page) => page.getByRole('radiogroup').waitFor(),
   },
   {
     name: 'festivals-no-match',
