@@ -1,17 +1,52 @@
 import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card, ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useSavedBirthStar } from '@/lib/birth-details/use-birth-details';
 import { useFormatter } from '@/lib/i18n/use-formatter';
 import { computeStarGuidance, type PanchangDay, type Quality } from '@/lib/panchang';
 
-import { type DetailLine, DetailRow } from './DetailRow';
 import type { Topic } from './ExplanationSheet';
 import { QUALITY_STYLES } from './quality-styles';
+
+type Verdict = { quality: Quality; title: string; detail: string };
+
+type GuidanceRowProps = { topic: Topic; verdicts: Verdict[]; onExplain: (topic: Topic) => void };
+
+function GuidanceRow({ topic, verdicts, onExplain }: GuidanceRowProps) {
+  const { t } = useTranslation();
+  const name = t(`topics.${topic}.name`);
+  const label = [name, ...verdicts.flatMap(({ title, detail }) => [title, detail])].join(', ');
+
+  return (
+    <Touchable label={label} onPress={() => onExplain(topic)} className="gap-1 px-3.5 py-2.5">
+      <Text size="small" color="mutedForeground">
+        {name}
+      </Text>
+      {verdicts.map(({ quality, title, detail }) => (
+        <View key={detail} className="flex-row items-center gap-2.5">
+          <Icon
+            icon={QUALITY_STYLES[quality].icon}
+            size={18}
+            color={QUALITY_STYLES[quality].color}
+          />
+          <View className="flex-1">
+            <Text weight="semibold">{title}</Text>
+            <Text size="small" color="mutedForeground">
+              {detail}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </Touchable>
+  );
+}
 
 type MyStarCardProps = { day: PanchangDay; onExplain: (topic: Topic) => void };
 
@@ -34,68 +69,41 @@ export function MyStarCard({ day, onExplain }: MyStarCardProps) {
   }
 
   const { taras, chandrabalas, chandrashtama } = computeStarGuidance(day, birthStar);
+  const formatEnd = (instant: number) =>
+    t('panchang.until', { time: formatTime(instant, day.date) });
 
   function describeSpan(
     name: string,
     { quality, endsAt }: { quality: Quality; endsAt: number },
-  ): DetailLine[] {
-    return [
-      {
-        text: `${name} · ${t(`panchang.quality.${quality}`)}`,
-        color: QUALITY_STYLES[quality].color,
-      },
-      {
-        text: t('panchang.until', { time: formatTime(endsAt, day.date) }),
-        color: 'mutedForeground',
-      },
-    ];
+  ): Verdict {
+    return {
+      quality,
+      title: `${name} · ${t(`panchang.quality.${quality}`)}`,
+      detail: formatEnd(endsAt),
+    };
   }
 
-  const isChandrashtamaToday = chandrashtama.start < day.nextSunrise;
-  const start = formatTime(chandrashtama.start, day.date);
-  const rows: { topic: Topic; lines: DetailLine[] }[] = [
-    {
-      topic: 'tarabalam',
-      lines: taras.flatMap((tara) => describeSpan(t(`terms.taras.${tara.index}`), tara)),
-    },
-    {
-      topic: 'chandrabalam',
-      lines: chandrabalas.flatMap((span) =>
-        describeSpan(t('myStar.house', { house: span.house }), span),
-      ),
-    },
-    {
-      topic: 'chandrashtama',
-      lines: [
-        isChandrashtamaToday
-          ? { text: t('common.today'), color: 'inauspicious' }
-          : { text: t('panchang.noneToday') },
-        {
-          text: t(isChandrashtamaToday ? 'myStar.from' : 'myStar.nextFrom', { time: start }),
-          color: 'mutedForeground',
-        },
-        {
-          text: t('panchang.until', { time: formatTime(chandrashtama.end, day.date) }),
-          color: 'mutedForeground',
-        },
-      ],
-    },
-  ];
+  const time = formatTime(chandrashtama.start, day.date);
+  const chandrashtamaVerdict: Verdict =
+    chandrashtama.start < day.nextSunrise
+      ? { quality: 'bad', title: t('myStar.from', { time }), detail: formatEnd(chandrashtama.end) }
+      : { quality: 'good', title: t('panchang.noneToday'), detail: t('myStar.nextFrom', { time }) };
 
   return (
     <ListCard>
-      {rows.map(({ topic, lines }) => {
-        const name = t(`topics.${topic}.name`);
-        return (
-          <DetailRow
-            key={topic}
-            label={name}
-            heading={<Text weight="semibold">{name}</Text>}
-            lines={lines}
-            onPress={() => onExplain(topic)}
-          />
-        );
-      })}
+      <GuidanceRow
+        topic="tarabalam"
+        verdicts={taras.map((span) => describeSpan(t(`terms.taras.${span.index}`), span))}
+        onExplain={onExplain}
+      />
+      <GuidanceRow
+        topic="chandrabalam"
+        verdicts={chandrabalas.map((span) =>
+          describeSpan(t('myStar.house', { house: span.house }), span),
+        )}
+        onExplain={onExplain}
+      />
+      <GuidanceRow topic="chandrashtama" verdicts={[chandrashtamaVerdict]} onExplain={onExplain} />
     </ListCard>
   );
 }
