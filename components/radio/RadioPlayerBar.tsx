@@ -31,7 +31,7 @@ function StationTitle({ item }: { item: PlaybackItem }) {
   const language = useLanguage();
   const station = useStations().entries.find(({ id }) => id === item.id);
   return (
-    <Text weight="semibold" color="heroForeground" numberOfLines={1}>
+    <Text weight="semibold" color="heroForeground" numberOfLines={2}>
       {station ? getStationName(station.name, language) : item.title}
     </Text>
   );
@@ -49,8 +49,10 @@ function StatusLine({ status }: { status: PlaybackStatus }) {
     return statusText;
   }
 
+  // A live region would announce every minute of the countdown.
+  const liveRegion = status === 'playing' ? 'off' : 'polite';
   return (
-    <Text size="small" color="heroMutedForeground" aria-live="polite">
+    <Text size="small" color="heroMutedForeground" aria-live={liveRegion}>
       {getText()}
     </Text>
   );

@@ -4,8 +4,8 @@ import type { FileCache } from '@/lib/services/catalog';
 export function createBrowserFileCache(directoryName: string): FileCache {
   const getKey = (fileName: string): string => `preview.cache/${directoryName}/${fileName}`;
   return {
-    readFile: async (fileName) => localStorage.getItem(getKey(fileName)),
-    writeFile: async (fileName, text) => localStorage.setItem(getKey(fileName), text),
-    removeFile: async (fileName) => localStorage.removeItem(getKey(fileName)),
+    readFile: (fileName) => Promise.resolve(localStorage.getItem(getKey(fileName))),
+    writeFile: (fileName, text) => Promise.resolve(localStorage.setItem(getKey(fileName), text)),
+    removeFile: (fileName) => Promise.resolve(localStorage.removeItem(getKey(fileName))),
   };
 }
