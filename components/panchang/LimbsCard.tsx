@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useClockValue } from '@/lib/clock/use-clock';
 import { roundToMinute } from '@/lib/format';
 import { useFormatter } from '@/lib/i18n/use-formatter';
@@ -26,31 +27,52 @@ function LimbRow({ limb, spans, followingName, day, onPress }: LimbRowProps) {
     return { text: t('panchang.thenName', { name }), color: 'mutedForeground' };
   }
 
-  const lines = spans.map(({ name, endsAt }, position): DetailLine => {
-    const time = formatTime(endsAt, day.date);
-    if (position === 0) return { text: t('panchang.until', { time }) };
-    return describeLaterSpan(t('panchang.nameUntil', { name, time }), position);
-  });
-  lines.push(describeLaterSpan(followingName, spans.length));
-
   const limbName = t(`topics.${limb}.name`);
-  const sunriseName = spans[0]?.name ?? '';
-  const heading = (
-    <>
-      <Text size="small" color="mutedForeground">
-        {limbName}
-      </Text>
-      <Text weight="semibold">{sunriseName}</Text>
-    </>
-  );
+  const rows = spans.map(({ name, endsAt }, position) => {
+    const title: DetailLine = position === 0 ? { text: name } : describeLaterSpan(name, position);
+    const lines: DetailLine[] = [
+      { text: t('panchang.until', { time: formatTime(endsAt, day.date) }) },
+    ];
+    if (position === spans.length - 1) lines.push(describeLaterSpan(followingName, spans.length));
+    return { title, lines };
+  });
+  const spokenTexts = rows.flatMap(({ title, lines }) => [title, ...lines]).map(({ text }) => text);
 
   return (
-    <DetailRow
-      label={`${limbName}, ${sunriseName}`}
-      heading={heading}
-      lines={lines}
+    <Touchable
+      label={[limbName, ...spokenTexts].join(', ')}
       onPress={onPress}
-    />
+      className="gap-0.5 px-3.5 py-2"
+    >
+      {rows.map(({ title, lines }, position) =>
+        position === 0 ? (
+          <DetailRow
+            key={title.text}
+            align="end"
+            lines={lines}
+            heading={
+              <>
+                <Text size="small" color="mutedForeground">
+                  {limbName}
+                </Text>
+                <Text weight="semibold">{title.text}</Text>
+              </>
+            }
+          />
+        ) : (
+          <DetailRow
+            key={title.text}
+            align="start"
+            lines={lines}
+            heading={
+              <Text size="small" color={title.color}>
+                {title.text}
+              </Text>
+            }
+          />
+        ),
+      )}
+    </Touchable>
   );
 }
 

@@ -49,7 +49,7 @@ describe('limbs and moon', () => {
   test('a tithi that touches no sunrise is listed', async () => {
     await renderApp({ url: '/?date=2027-07-29' });
     expect(
-      screen.getByLabelText(/^Tithi, Dashami, .*then Ekadashi until .*30 Jul, then Dwadashi$/),
+      screen.getByLabelText(/^Tithi, Dashami, .*then Ekadashi, until .*30 Jul, then Dwadashi$/),
     ).toBeOnTheScreen();
   });
 

@@ -23,17 +23,15 @@ function EventCell({ icon, name, value }: EventCellProps) {
     <View
       accessible
       aria-label={`${name}, ${value}`}
-      className="flex-row gap-2 pe-1"
+      className="pe-1"
       style={{ width: isLargeText ? '100%' : '50%' }}
     >
-      <View className="pt-2.5">
-        <Icon icon={icon} color="primaryText" />
-      </View>
-      <View className="flex-1">
-        <Text size="small" color="mutedForeground">
-          {name}
-        </Text>
-        <Text size="small" weight="semibold">
+      <Text size="small" color="mutedForeground">
+        {name}
+      </Text>
+      <View className="flex-row items-center gap-1.5">
+        <Icon icon={icon} size={18} color="primaryText" />
+        <Text size="small" weight="semibold" className="flex-1">
           {value}
         </Text>
       </View>

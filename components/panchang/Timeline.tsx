@@ -38,16 +38,13 @@ export function Timeline({ day }: { day: PanchangDay }) {
   const { formatTime } = useFormatter();
   const getFraction = (instant: number) =>
     Math.min(1, (instant - day.sunrise) / (day.nextSunrise - day.sunrise));
+  const sunsetFraction = getFraction(day.sunset);
 
   return (
     <View aria-hidden className="gap-1.5 px-3.5 pb-2 pt-4">
       <View className="h-9">
         <View className="flex-1 overflow-hidden rounded-lg bg-muted">
-          <Bar
-            startFraction={0}
-            widthFraction={getFraction(day.sunset)}
-            className="bg-primary-surface"
-          />
+          <Bar startFraction={0} widthFraction={sunsetFraction} className="bg-primary-surface" />
           {day.periods.map(({ kind, start, end }) => (
             <Bar
               key={`${kind} ${start}`}
@@ -63,15 +60,19 @@ export function Timeline({ day }: { day: PanchangDay }) {
         <NowMarker day={day} />
       </View>
       <View className="flex-row">
-        <Text size="compact" color="mutedForeground" className="flex-1">
-          {formatTime(day.sunrise)}
-        </Text>
-        <Text size="compact" color="mutedForeground" align="center" className="flex-1">
+        <View style={{ flex: sunsetFraction }}>
+          <Text size="compact" color="mutedForeground">
+            {formatTime(day.sunrise)}
+          </Text>
+        </View>
+        <Text size="compact" color="mutedForeground" align="center">
           {formatTime(day.sunset)}
         </Text>
-        <Text size="compact" color="mutedForeground" align="end" className="flex-1">
-          {formatTime(day.nextSunrise)}
-        </Text>
+        <View style={{ flex: 1 - sunsetFraction }}>
+          <Text size="compact" color="mutedForeground" align="end">
+            {formatTime(day.nextSunrise)}
+          </Text>
+        </View>
       </View>
     </View>
   );

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useClockValue } from '@/lib/clock/use-clock';
 import { useFormatter } from '@/lib/i18n/use-formatter';
 import type { Quality } from '@/lib/panchang';
+import { useColors } from '@/lib/theme/use-colors';
 
 import { type DetailLine, DetailRow } from './DetailRow';
 import { isActiveAt } from './periods';
@@ -22,6 +24,7 @@ type TimingRowProps = {
 /** A named good or bad time, highlighted while one of its intervals is active. */
 export function TimingRow({ name, quality, intervals, date, onPress }: TimingRowProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const { formatTimeRange } = useFormatter();
   const isActive = useClockValue((now) => intervals.some((interval) => isActiveAt(interval, now)));
   const { icon, color, surface } = QUALITY_STYLES[quality];
@@ -48,15 +51,27 @@ export function TimingRow({ name, quality, intervals, date, onPress }: TimingRow
     name,
     t(`panchang.quality.${quality}`),
     ...(isActive ? [t('common.now')] : []),
+    ...lines.map(({ text }) => text),
   ].join(', ');
 
+  const content = (
+    <View
+      className="min-h-14 justify-center px-3.5 py-2"
+      style={{ backgroundColor: colors[isActive ? surface : 'card'] }}
+    >
+      <DetailRow align="center" heading={heading} lines={lines} />
+    </View>
+  );
+
+  if (!onPress)
+    return (
+      <View accessible aria-label={label}>
+        {content}
+      </View>
+    );
   return (
-    <DetailRow
-      label={label}
-      heading={heading}
-      lines={lines}
-      surface={isActive ? surface : 'card'}
-      onPress={onPress}
-    />
+    <Touchable label={label} onPress={onPress}>
+      {content}
+    </Touchable>
   );
 }
