@@ -4,8 +4,8 @@ import { Keyboard, type TextInput, View } from 'react-native';
 
 import { Footnote } from '@/components/forms/Footnote';
 import { FormGroup } from '@/components/forms/FormGroup';
+import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import {
   type BirthForm,
   type BirthFormErrors,
@@ -80,12 +80,17 @@ export function BirthTimeFields({ form, error, onChange }: BirthTimeFieldsProps)
               onChangeText={(minuteText) => onChange({ minuteText })}
             />
           </View>
-          <SegmentedControl
-            label={t('birthStar.time')}
-            options={HALF_DAYS.map((value) => ({ value, label: getHalfDayLabel(value) }))}
-            value={getHalfDay(form)}
-            onChange={handleHalfDayChange}
-          />
+          <View role="radiogroup" aria-label={t('birthStar.time')} className="flex-row gap-2">
+            {HALF_DAYS.map((halfDay) => (
+              <View key={halfDay} className="flex-1">
+                <Chip
+                  label={getHalfDayLabel(halfDay)}
+                  isSelected={halfDay === getHalfDay(form)}
+                  onPress={() => handleHalfDayChange(halfDay)}
+                />
+              </View>
+            ))}
+          </View>
           {isBeforeDawn(form) && <Footnote>{t('birthStar.afterMidnightHint')}</Footnote>}
         </View>
       )}

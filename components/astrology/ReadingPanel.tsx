@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Footnote } from '@/components/forms/Footnote';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -39,12 +40,14 @@ export function ReadingPanel({ rashi }: { rashi: number | null }) {
   if (!reading && isLoading) return <ReadingSkeleton />;
   if (!reading) {
     return (
-      <EmptyState
-        icon={CloudOff}
-        title={t('astrology.noReadingTitle')}
-        message={t('astrology.noReadingMessage')}
-        action={{ ...retryAction, icon: RotateCw }}
-      />
+      <Card className="pb-3.5">
+        <ListRow
+          icon={CloudOff}
+          title={t('astrology.noReadingTitle')}
+          subtitle={t('astrology.noReadingMessage')}
+        />
+        <Button {...retryAction} icon={RotateCw} className="mx-3.5 mt-1" />
+      </Card>
     );
   }
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
@@ -8,6 +9,7 @@ import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 export type Summary = { overline?: string; title: string; message?: string };
 
 type SummaryCardProps = Summary & {
+  /** Moves below the text at a large text size. */
   emblem: ReactNode;
   /** Shortens the message to this many lines. */
   messageLineCount?: number;
@@ -25,7 +27,10 @@ export function SummaryCard({
 }: SummaryCardProps) {
   const isLargeText = useIsLargeText();
   const card = (
-    <HeroCard emblem={isLargeText ? null : emblem}>
+    <HeroCard
+      emblem={!isLargeText && emblem}
+      footer={isLargeText && <View className="items-end">{emblem}</View>}
+    >
       {overline ? (
         <Text size="small" color="heroMutedForeground">
           {overline}

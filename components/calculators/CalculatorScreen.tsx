@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -13,6 +14,7 @@ import { navigateBack, ScreenHeader } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { formatRupees } from '@/lib/format';
 import { useColors } from '@/lib/theme/use-colors';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { type CalculatorId, clearCalculatorForm } from './calculator-forms';
 import { CALCULATORS } from './calculator-list';
@@ -48,6 +50,16 @@ function SummaryBar({ label, paise }: Summary) {
   );
 }
 
+/** At a large text size the word would crowd out the title. */
+function ClearButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  return useIsLargeText() ? (
+    <IconButton icon={Eraser} label={t('common.clear')} onPress={onPress} />
+  ) : (
+    <Button variant="plain" label={t('common.clear')} onPress={onPress} />
+  );
+}
+
 type CalculatorScreenProps = {
   id: CalculatorId;
   /** The fields. */
@@ -66,9 +78,6 @@ export function CalculatorScreen({
   summary,
 }: CalculatorScreenProps) {
   const { t } = useTranslation();
-  const clearButton = (
-    <Button variant="plain" label={t('common.clear')} onPress={() => clearCalculatorForm(id)} />
-  );
 
   return (
     <FormScreen
@@ -76,7 +85,7 @@ export function CalculatorScreen({
         <ScreenHeader
           title={t(`calculators.${id}.title`)}
           onBack={navigateBack}
-          actions={clearButton}
+          actions={<ClearButton onPress={() => clearCalculatorForm(id)} />}
         />
       }
       typingFooter={summary && <SummaryBar {...summary} />}

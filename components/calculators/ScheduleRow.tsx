@@ -5,14 +5,25 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { Instalment } from '@/lib/calculators';
 import { formatRupees } from '@/lib/format';
+import { useDirection } from '@/lib/i18n/use-language';
 
 const COLUMNS = ['principal', 'interest', 'balance'] as const;
 const TABLE_ROW_CLASS = 'flex-row items-center gap-1 px-3';
 
 type ScheduleRowProps = { monthNumber: number; instalment: Instalment };
 
+function getColumnClass(column: (typeof COLUMNS)[number]): string {
+  return column === 'balance' ? 'flex-[7]' : 'flex-[6]';
+}
+
+/** A column of amounts lines up on the right in every language. */
+function useColumnAlignment(): 'start' | 'end' {
+  return useDirection() === 'rtl' ? 'start' : 'end';
+}
+
 export function TableHeader() {
   const { t } = useTranslation();
+  const alignment = useColumnAlignment();
   return (
     <View aria-hidden className={clsx(TABLE_ROW_CLASS, 'bg-muted py-2')}>
       <Text size="compact" weight="semibold" color="mutedForeground" className="w-11">
@@ -24,7 +35,7 @@ export function TableHeader() {
           size="compact"
           weight="semibold"
           color="mutedForeground"
-          align="end"
+          align={alignment}
           className={getColumnClass(column)}
         >
           {t(`calculators.emi.${column}`)}
@@ -34,12 +45,9 @@ export function TableHeader() {
   );
 }
 
-function getColumnClass(column: (typeof COLUMNS)[number]): string {
-  return column === 'balance' ? 'flex-[7]' : 'flex-[6]';
-}
-
 export function TableRow({ monthNumber, instalment }: ScheduleRowProps) {
   const { t } = useTranslation();
+  const alignment = useColumnAlignment();
   const label = [
     t('calculators.emi.monthNumber', { number: monthNumber }),
     ...COLUMNS.map(
@@ -57,7 +65,7 @@ export function TableRow({ monthNumber, instalment }: ScheduleRowProps) {
           key={column}
           size="caption"
           weight={column === 'balance' ? 'semibold' : 'regular'}
-          align="end"
+          align={alignment}
           numberOfLines={1}
           adjustsFontSizeToFit
           className={getColumnClass(column)}

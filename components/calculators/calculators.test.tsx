@@ -115,6 +115,14 @@ test('rent follows the weights of the people who remain', async () => {
   expect(getResultCard()).toHaveTextContent(/Person 1₹10,000.00Person 2₹20,000.00$/);
 });
 
+test('removing the focused person removes the bar above the keyboard', async () => {
+  await renderApp({ url: '/calculators/rent-split' });
+  await pressButton('Add a person');
+  fireEvent(screen.getByLabelText('Share of person 3'), 'focus');
+  await pressButton('Remove person 3');
+  expect(screen.queryByTestId('summary-bar')).toBeNull();
+});
+
 test('the date difference runs to today by default', async () => {
   await renderApp({ url: '/calculators/date-difference' });
   await pickDate('Start date', ['1 January 2027']);

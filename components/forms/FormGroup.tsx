@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { FieldError } from '@/components/ui/Field';
@@ -17,6 +17,10 @@ type FormGroupProps = {
 export function FormGroup({ children, error }: FormGroupProps) {
   const { reportFocus, reportBlur, revealFocusedField } = useFormFocus();
   const [group, setGroup] = useState<View | null>(null);
+
+  // An input that is removed while it has the focus sends no blur event.
+  useEffect(() => () => reportBlur(group), [group, reportBlur]);
+
   return (
     <View ref={setGroup} onLayout={revealFocusedField} className="gap-1">
       {children({ onFocus: () => reportFocus(group), onBlur: () => reportBlur(group) })}

@@ -1,10 +1,12 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { ScreenFrame, useContentPadding } from '@/components/ui/Screen';
 import { createRequiredContext } from '@/lib/context/create-required-context';
 
 const FIELD_CLEARANCE = 8;
+/** Reserved while the typing footer is hidden, so that hiding it does not scroll the content. */
+const TYPING_FOOTER_HEIGHT = 96;
 
 type FormFocus = {
   reportFocus: (field: View | null) => void;
@@ -41,13 +43,18 @@ export function FormScreen({ header, children, footer, typingFooter }: FormScree
     });
   }
 
+  // The next field's focus event can precede this field's blur event.
+  const reportBlur = useCallback(
+    (field: View | null) => setFocusedField((current) => (current === field ? null : current)),
+    [],
+  );
+
   const formFocus: FormFocus = {
     reportFocus(field) {
       setFocusedField(field);
       revealField(field);
     },
-    // The next field's focus event can precede this field's blur event.
-    reportBlur: (field) => setFocusedField((current) => (current === field ? null : current)),
+    reportBlur,
     revealFocusedField: () => revealField(focusedField),
   };
 
@@ -69,6 +76,7 @@ export function FormScreen({ header, children, footer, typingFooter }: FormScree
         <View ref={contentRef} className="gap-3">
           <FormFocusContext value={formFocus}>{children}</FormFocusContext>
         </View>
+        {typingFooter && !focusedField ? <View style={{ height: TYPING_FOOTER_HEIGHT }} /> : null}
       </ScrollView>
     </ScreenFrame>
   );
