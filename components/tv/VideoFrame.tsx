@@ -80,8 +80,12 @@ export function VideoFrame({
         style={[styles.frame, { borderRadius }, isFloating && shadow, frameStyle]}
       >
         <View
-          className="flex-1 overflow-hidden"
-          style={{ borderRadius, backgroundColor: colors.videoBackground }}
+          className="flex-1 overflow-hidden border-border"
+          style={{
+            borderRadius,
+            borderWidth: isFloating ? 1 : 0,
+            backgroundColor: colors.videoBackground,
+          }}
         >
           {children}
         </View>

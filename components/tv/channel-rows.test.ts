@@ -54,6 +54,7 @@ test.each([
   ['en', { en: 'Sansad TV 1' }, 'Sa'],
   ['hi', { en: 'DD Kisan', hi: 'डीडी किसान' }, 'कि'],
   ['ur', { en: 'DD National', ur: 'ڈی ڈی نیشنل' }, 'ن'],
+  ['ml', { en: 'DD Sports', ml: 'ഡിഡി സ്പോർട്സ്' }, 'സ'],
   ['ta', { en: 'DD Sports' }, 'Sp'],
 ] as const)('the monogram in %s of %j is %s', (language, names, expected) => {
   expect(getMonogramText(createChannel('id', { names }), language)).toBe(expected);

@@ -4,6 +4,8 @@ import type { Language } from '@/lib/i18n/languages';
 
 const GROUPS = ['national', 'regional', 'external'] as const;
 const NETWORK_PREFIX = 'DD ';
+/** A longer cluster is a conjunct, which can be wider than the tile. */
+const MAX_MONOGRAM_LENGTH = 2;
 
 export type ChannelSection = Channel['group'] | 'more';
 
@@ -64,5 +66,6 @@ export function getMonogramText(channel: Channel, language: Language): string {
     ? words.find((word) => word !== words[0])
     : undefined;
   const word = distinctWord ?? words.join(' ');
-  return /^[A-Za-z]{2}/.exec(word)?.[0] ?? getInitial(word);
+  const initial = /^[A-Za-z]{2}/.exec(word)?.[0] ?? getInitial(word);
+  return initial.length > MAX_MONOGRAM_LENGTH ? initial.charAt(0) : initial;
 }

@@ -50,7 +50,9 @@ test('acceptance check 7: one stream continues from inline to mini-player to ful
   await expect(page.locator('video')).not.toHaveAttribute('data-reloaded');
 });
 
-test('a dragged mini-player rests in the nearest corner without reopening', async ({ page }) => {
+test('a dragged mini-player rests in the nearest corner, and reopens on a tap', async ({
+  page,
+}) => {
   await openPlayingChannel(page);
   await getButton(page, 'Back').click();
   await expectFrameBounds(page, { x: 140, width: 208 });
@@ -62,4 +64,7 @@ test('a dragged mini-player rests in the nearest corner without reopening', asyn
 
   await expectFrameBounds(page, { x: 12, y: 80, width: 208 });
   await expect(page).toHaveURL('/tv');
+
+  await getButton(page, 'Open DD News').click();
+  await expectFrameBounds(page, { x: 0, y: 68, width: 360 });
 });

@@ -1,5 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+
+import { MINI_PLAYER_SIZE } from '@/components/tv/video-bounds';
 
 import type { Scene } from '../support/scene';
 
@@ -17,8 +19,9 @@ function waitForPicture(page: Page) {
 
 async function openMiniPlayer(page: Page, t: TFunction) {
   await getButton(page, t('common.back')).click();
-  // A trial click waits until the mini-player has stopped moving.
-  await getButton(page, t('tv.closePlayer')).click({ trial: true });
+  await expect
+    .poll(() => page.getByTestId('video-frame').boundingBox(), { timeout: 20_000 })
+    .toMatchObject(MINI_PLAYER_SIZE);
 }
 
 export const SCENES: Scene[] = [
