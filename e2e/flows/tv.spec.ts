@@ -24,7 +24,7 @@ test('acceptance check 5: a dead channel shows the offline message with Retry', 
   page,
 }) => {
   await openApp(page, { path: '/tv/dd-goa' });
-  await expect(page.getByText('This channel is not broadcasting now').last()).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveText('This channel is not broadcasting now');
 
   const retryRequest = page.waitForRequest('**/status/404');
   await getButton(page, 'Retry').click();
