@@ -19,6 +19,7 @@ import {
 } from '@/lib/playback/playback-state';
 import { usePlayback, usePlaybackController } from '@/lib/playback/use-playback';
 import { getStationName } from '@/lib/station-names';
+import type { TextSize } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/use-colors';
 import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
@@ -27,17 +28,17 @@ import { useSleepTimeLeft } from './use-sleep-time-left';
 import { useStatusText } from './use-status-text';
 
 /** `item.title` is in the language of the time that playback started, which may have changed. */
-function StationTitle({ item }: { item: PlaybackItem }) {
+function StationTitle({ item, size }: { item: PlaybackItem; size: TextSize }) {
   const language = useLanguage();
   const station = useStations().entries.find(({ id }) => id === item.id);
   return (
-    <Text weight="semibold" color="heroForeground" numberOfLines={2}>
+    <Text size={size} weight="semibold" color="heroForeground" numberOfLines={2}>
       {station ? getStationName(station.name, language) : item.title}
     </Text>
   );
 }
 
-function StatusLine({ status }: { status: PlaybackStatus }) {
+function StatusLine({ status, size }: { status: PlaybackStatus; size: TextSize }) {
   const { t } = useTranslation();
   const statusText = useStatusText(status);
   const retryCount = usePlayback(({ radio }) => radio.retryCount);
@@ -52,7 +53,7 @@ function StatusLine({ status }: { status: PlaybackStatus }) {
   // A live region would announce every minute of the countdown.
   const liveRegion = status === 'playing' ? 'off' : 'polite';
   return (
-    <Text size="small" color="heroMutedForeground" aria-live={liveRegion}>
+    <Text size={size} color="heroMutedForeground" aria-live={liveRegion}>
       {getText()}
     </Text>
   );
@@ -82,6 +83,7 @@ function PlayButton({ status }: { status: PlaybackStatus }) {
   );
 }
 
+/** Large text uses the `cell` size, whose scale is limited, so that the bar cannot cover the list. */
 function PlayerBar({ item }: { item: PlaybackItem }) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -97,8 +99,8 @@ function PlayerBar({ item }: { item: PlaybackItem }) {
         <View className="flex-row items-center gap-1">
           {!isLargeText && <StatusIndicator status={status} color="primary" />}
           <View accessible className={clsx('flex-1', !isLargeText && 'ms-2')}>
-            <StationTitle item={item} />
-            {!isLargeText && <StatusLine status={status} />}
+            <StationTitle item={item} size={isLargeText ? 'cell' : 'body'} />
+            {!isLargeText && <StatusLine status={status} size="small" />}
           </View>
           <PlayButton status={status} />
           <IconButton
@@ -108,7 +110,7 @@ function PlayerBar({ item }: { item: PlaybackItem }) {
             onPress={() => controller.stop('radio')}
           />
         </View>
-        {isLargeText && <StatusLine status={status} />}
+        {isLargeText && <StatusLine status={status} size="cell" />}
       </View>
     </View>
   );

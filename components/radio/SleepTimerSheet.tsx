@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { MS_PER_MINUTE } from '@/lib/civil-date';
 import { useFormatter } from '@/lib/i18n/use-formatter';
 import { usePlaybackController } from '@/lib/playback/use-playback';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { useSleepTimeLeft } from './use-sleep-time-left';
 
@@ -17,6 +18,7 @@ export function SleepTimerSheet({ onClose }: { onClose: () => void }) {
   const { formatDuration } = useFormatter();
   const controller = usePlaybackController();
   const duration = useSleepTimeLeft();
+  const isLargeText = useIsLargeText();
 
   function setTimer(durationMs: number | null): void {
     controller.setSleepTimer(durationMs);
@@ -36,7 +38,7 @@ export function SleepTimerSheet({ onClose }: { onClose: () => void }) {
             variant="outline"
             label={formatDuration(durationMs)}
             onPress={() => setTimer(durationMs)}
-            className="grow basis-2/5"
+            className={isLargeText ? 'w-full' : 'grow basis-2/5'}
           />
         ))}
       </View>
