@@ -35,8 +35,8 @@ function DayCell({ day, today, isSelected, onOpenDate }: DayCellProps) {
     >
       <View
         className={clsx(
-          'grow rounded-xl py-1',
-          day.solarDay !== null && 'mb-1.5',
+          'grow rounded-xl pb-1.5 pt-1',
+          day.solarDay !== null && 'mb-1',
           isToday ? 'bg-secondary' : isSelected && 'bg-primary-surface',
         )}
       >
@@ -51,7 +51,7 @@ function DayCell({ day, today, isSelected, onOpenDate }: DayCellProps) {
         >
           {day.tithiAbbreviation}
         </Text>
-        <View className="min-h-3.5 flex-row items-center justify-center gap-0.5">
+        <View className="-mt-px min-h-3 flex-row items-center justify-center gap-0.5">
           {day.solarDay !== null && (
             <Text size="compact" color={todayColor ?? 'primaryText'}>
               {day.solarDay}

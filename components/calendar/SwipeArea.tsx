@@ -29,8 +29,12 @@ export function SwipeArea({ testID, minDistance, dragRatio, onSwipe, children }:
     .withTestId(testID)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) => offset.set(translationX * dragRatio))
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      offset.set(translationX * dragRatio);
+    })
     .onEnd(({ translationX }, isComplete) => {
+      'worklet';
       offset.set(withTiming(0, { duration: TRANSITION_MS }));
       if (!isComplete || Math.abs(translationX) < minDistance) return;
       const isLeftwards = translationX < 0;
