@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -80,11 +80,13 @@ function joinDistinct(names: string[]): string {
 export function RegionalMonthLine({ monthStart }: { monthStart: string }) {
   const terms = useTerms();
   const style = useCalendarStyle();
+  // These three dates cost as much as the grid, so they follow it in a render of their own.
+  const startDate = useDeferredValue(monthStart);
   // A whole regional month can lie between the first and the last day.
   const regionalDates = [
-    useRegionalDate(monthStart),
-    useRegionalDate(addDays(monthStart, 14)),
-    useRegionalDate(getMonthEnd(monthStart)),
+    useRegionalDate(startDate),
+    useRegionalDate(addDays(startDate, 14)),
+    useRegionalDate(getMonthEnd(startDate)),
   ];
   const months = joinDistinct(regionalDates.map((date) => terms.getRegionalMonthName(date, style)));
   const years = joinDistinct(regionalDates.map(terms.getRegionalYearName));
