@@ -29,11 +29,10 @@ export function Monogram({ seed, text, size = 44 }: MonogramProps) {
     >
       <Gradient colors={selectGradient(seed)} />
       <Text
-        size={size >= LARGE_SIZE ? 'title' : 'body'}
+        size={size >= LARGE_SIZE ? 'headline' : 'cell'}
         weight="semibold"
         color="heroForeground"
         align="center"
-        allowFontScaling={false}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

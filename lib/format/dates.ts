@@ -19,7 +19,8 @@ export type Formatter = {
   formatRelativeDays: (dayCount: number) => string;
 };
 
-type DayPart = 'lateNight' | 'dawn' | 'morning' | 'afternoon' | 'evening' | 'night';
+type DayPart =
+  'lateNight' | 'dawn' | 'morning' | 'afternoon' | 'lateAfternoon' | 'evening' | 'night';
 
 export function roundToMinute(instant: number): number {
   return Math.round(instant / MS_PER_MINUTE) * MS_PER_MINUTE;
@@ -31,6 +32,7 @@ function getDayPart(hour: number): DayPart {
   if (hour < 6) return 'dawn';
   if (hour < 12) return 'morning';
   if (hour < 16) return 'afternoon';
+  if (hour < 18) return 'lateAfternoon';
   return hour < 20 ? 'evening' : 'night';
 }
 
