@@ -28,7 +28,7 @@ export type MediaPlayer = {
   load: (source: MediaSource) => void;
   /** Also keeps a load in progress from starting to play. */
   pause: () => void;
-  /** Pauses, and gives up the system controls and the source where the platform allows. */
+  /** Pauses, releases the stream, and gives up the system controls where the platform allows. */
   stop: () => void;
   subscribe: (listener: (event: PlayerEvent) => void) => Unsubscribe;
 };

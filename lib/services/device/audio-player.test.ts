@@ -3,6 +3,7 @@ import { AppState, Platform } from 'react-native';
 
 import type { MediaPlayer, MediaSource, PlayerEvent } from '../media';
 import { createDeviceAudioPlayer } from './audio-player';
+import SILENCE from './silence.wav';
 
 const mockNativePlayer = {
   playing: false,
@@ -98,6 +99,29 @@ describe('load', () => {
     });
     await loadSource(1);
     expect(events).toEqual([{ type: 'failed', loadId: 1 }]);
+  });
+});
+
+describe('stop', () => {
+  it('releases the stream by replacing it with silence', async () => {
+    await loadSource(1);
+    player.stop();
+    expect(mockNativePlayer.replace).toHaveBeenLastCalledWith(SILENCE);
+  });
+
+  it('keeps a load in progress from attaching its stream', async () => {
+    player.load(createSource(1));
+    player.stop();
+    await jest.runAllTimersAsync();
+    expect(mockNativePlayer.replace.mock.calls).toEqual([[SILENCE]]);
+  });
+
+  it('pauses before it replaces, since iOS would play the replacement', async () => {
+    await loadSource(1);
+    jest.clearAllMocks();
+    player.stop();
+    const [pauseIndex] = mockNativePlayer.pause.mock.invocationCallOrder;
+    expect(mockNativePlayer.replace.mock.invocationCallOrder[0]).toBeGreaterThan(pauseIndex ?? NaN);
   });
 });
 

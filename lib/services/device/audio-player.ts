@@ -10,6 +10,7 @@ import { Platform } from 'react-native';
 import type { MediaPlayer, MediaSource, PlayerStatus } from '../media';
 import { createLockScreen } from './lock-screen';
 import { createPlayerEvents } from './player-events';
+import SILENCE from './silence.wav';
 
 /** Omitted fields reset, and lock-screen controls need `doNotMix`. */
 const RADIO_AUDIO_MODE: Partial<AudioMode> = {
@@ -117,10 +118,12 @@ export function createDeviceAudioPlayer(): MediaPlayer {
     },
     stop() {
       if (!currentLoad || !nativePlayer) return;
-      // The native player has no stop, and `replace(null)` throws.
       currentLoad.command = 'stop';
       nativePlayer.pause();
       lockScreen.hide(nativePlayer);
+      // The native player has no stop, and `replace(null)` throws. A paused stream would keep its
+      // connection, and would sound if the system resumed it after a call.
+      nativePlayer.replace(SILENCE);
     },
   };
 }
