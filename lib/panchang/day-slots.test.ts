@@ -97,6 +97,18 @@ describe('Gowri Panchangam', () => {
     expect(week.map(listGowriSlots).map(joinNames)).toEqual(published.gowriWeek.namesByVara);
   });
 
+  it("has the Nalla Neram slots of a second almanac's week", () => {
+    const expected = published.secondGowriWeek.namesByVara.map((names) =>
+      names.replace(/rogam|soram|visham/g, '-'),
+    );
+    const goodNamesByVara = week
+      .map(listGowriSlots)
+      .map((slots) =>
+        slots.map(({ name, quality }) => (quality === 'good' ? name : '-')).join(' '),
+      );
+    expect(goodNamesByVara).toEqual(expected);
+  });
+
   it.each(published.gowriDays.days)('matches the published times on $date', ({ date, starts }) => {
     const slots = listGowriSlots(computePanchangDay(date, DELHI));
     expect(slots.map(({ start }) => start)).toEqual(
