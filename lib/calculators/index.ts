@@ -6,13 +6,7 @@ export {
   MONTHS_PER_YEAR,
 } from './date-span';
 export { computeEmi, type Emi, type Instalment } from './emi';
-export {
-  FIELD_RULES,
-  type FieldErrorCode,
-  type FieldRule,
-  getFieldValue,
-  parseField,
-} from './field-rules';
+export { FIELD_RULES, type FieldRule, getFieldValue, parseField } from './field-rules';
 export { computeGst, type Gst, GST_MODES, GST_RATES, type GstMode, type GstRate } from './gst';
 export { describeLargeAmount } from './large-amount';
 export { convertToPaise } from './money';

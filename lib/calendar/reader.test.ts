@@ -2,11 +2,16 @@ import { LANGUAGES } from '@/lib/i18n/languages';
 
 import {
   FASTING_IDS,
+  FESTIVAL_IDS,
   getDefaultCalendarStyle,
   isMainFestival,
   isOwnFestival,
-  listMainFestivalIds,
 } from '.';
+
+function countMainFestivals(languageCode: string): number {
+  const reader = { languageCode, stateCode: 'IN-AN' };
+  return FESTIVAL_IDS.filter((festivalId) => isMainFestival(festivalId, reader)).length;
+}
 
 describe('getDefaultCalendarStyle', () => {
   it.each([
@@ -73,12 +78,7 @@ describe('main festivals', () => {
   it.each(LANGUAGES.filter((languageCode) => languageCode !== 'en'))(
     'include four or more besides the national ones for %s',
     (languageCode) => {
-      const stateCode = 'IN-AN';
-      const nationalCount = listMainFestivalIds({ languageCode: 'en', stateCode }).length;
-
-      expect(
-        listMainFestivalIds({ languageCode, stateCode }).length - nationalCount,
-      ).toBeGreaterThanOrEqual(4);
+      expect(countMainFestivals(languageCode) - countMainFestivals('en')).toBeGreaterThanOrEqual(4);
     },
   );
 });

@@ -1,6 +1,6 @@
 /** What a reader's language and state imply: a calendar style and a set of festivals. */
 import communityTable from './communities.json';
-import { FESTIVAL_IDS, FESTIVALS } from './festivals';
+import { FESTIVALS } from './festivals';
 import type { CalendarStyle, FestivalId } from './types';
 
 export type Reader = { languageCode: string; stateCode: string };
@@ -50,8 +50,4 @@ export function isOwnFestival(festivalId: FestivalId, reader: Reader): boolean {
 
 export function isMainFestival(festivalId: FestivalId, reader: Reader): boolean {
   return matchesReader(FESTIVALS[festivalId].mainTags, reader) && isOwnFestival(festivalId, reader);
-}
-
-export function listMainFestivalIds(reader: Reader): FestivalId[] {
-  return FESTIVAL_IDS.filter((festivalId) => isMainFestival(festivalId, reader));
 }

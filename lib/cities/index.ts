@@ -1,5 +1,5 @@
 export { DEFAULT_CITY_ID, getCity, getCityName, listCities, type City } from './cities';
 export { createCitySearch } from './city-search';
 export { FIELD_SEPARATOR, parseNameRecord, type NameRecord } from './name-record';
-export { findNearestCity, type NearestCity } from './nearest-city';
+export { findNearestCity } from './nearest-city';
 export { getStateName, getStatesByCode } from './states';

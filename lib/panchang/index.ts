@@ -1,21 +1,12 @@
 export type { GeoLocation } from '@/lib/astronomy';
 
-export { type BirthStarSpan, computeBirthStar, listBirthStarSpans } from './birth-star';
-export {
-  type ChoghadiyaName,
-  type DaySlot,
-  type GowriName,
-  type HoraName,
-  listChoghadiyas,
-  listGowriSlots,
-  listHoras,
-} from './day-slots';
+export { computeBirthStar, listBirthStarSpans } from './birth-star';
+export { type DaySlot, listChoghadiyas, listGowriSlots, listHoras } from './day-slots';
 export { getKaranaNameIndex } from './karana';
 export { computeMoonElongation, computePanchangDay } from './panchang-day';
 export { isAuspiciousPeriod } from './periods';
-export { computeStarGuidance, type StarGuidance } from './star-guidance';
+export { computeStarGuidance } from './star-guidance';
 export {
-  type BirthStar,
   type LimbSpan,
   type PanchangDay,
   type Period,

@@ -9,7 +9,7 @@ import {
   type Session,
 } from './playback-state';
 
-export const LOAD_TIMEOUT_MS = 15_000;
+const LOAD_TIMEOUT_MS = 15_000;
 const STALL_TIMEOUT_MS = 10_000;
 /** After this long without progress, only the user restarts a stream. */
 const RECOVERY_WINDOW_MS = 180_000;
