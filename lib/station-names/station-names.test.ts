@@ -66,6 +66,14 @@ describe('listStationSearchTexts', () => {
     expect(searchIndex(index, 'vividh bharati patna')).toEqual(['VBS Patna']);
   });
 
+  it.each([
+    ['akashwani pune', 'Akashvani Pune'],
+    ['aakashvani pune', 'Akashvani Pune'],
+    ['vividh bharti patna', 'VBS Patna'],
+  ])('finds a station by the common spelling %s', (query, expectedName) => {
+    expect(searchIndex(index, query)[0]).toBe(expectedName);
+  });
+
   it('finds a partly translatable name by its translated words', () => {
     expect(searchIndex(index, 'रेडियो इंदौर')).toEqual(['Radio Atlantis Indore']);
   });
