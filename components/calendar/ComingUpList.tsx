@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useToday } from '@/lib/clock/use-clock';
-import { useReader } from '@/lib/reminders/use-reader';
+import { useReader } from '@/lib/settings/use-reader';
 import { useCalendarStyle, useCity } from '@/lib/settings/use-settings';
 
 import { DaySheet } from './DaySheet';

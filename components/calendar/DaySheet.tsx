@@ -13,7 +13,7 @@ import { splitDate } from '@/lib/civil-date';
 import { useIsDeviceOnIst, useToday } from '@/lib/clock/use-clock';
 import { useFormatter } from '@/lib/i18n/use-formatter';
 import { useTerms } from '@/lib/i18n/use-terms';
-import { useReader } from '@/lib/reminders/use-reader';
+import { useReader } from '@/lib/settings/use-reader';
 import { useCalendarStyle } from '@/lib/settings/use-settings';
 
 import { groupOccurrences } from './occurrence-groups';

@@ -13,7 +13,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CalendarDay } from '@/lib/calendar';
-import { useReader } from '@/lib/reminders/use-reader';
+import { useReader } from '@/lib/settings/use-reader';
 
 import { FestivalList } from './FestivalRow';
 import { groupOccurrences } from './occurrence-groups';

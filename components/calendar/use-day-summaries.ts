@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarDay } from '@/lib/calendar';
-import { useReader } from '@/lib/reminders/use-reader';
+import { useReader } from '@/lib/settings/use-reader';
 
 import { type DaySummary, summarizeDay } from './day-summary';
 import { memoizeTranslations } from './memoize-translations';

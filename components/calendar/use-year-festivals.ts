@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { memoizeRecent } from '@/lib/cache/memoize-recent';
 import { type CalendarStyle, type FestivalOccurrence, listFestivals } from '@/lib/calendar';
 import type { City } from '@/lib/cities';
-import { useReader } from '@/lib/reminders/use-reader';
+import { useReader } from '@/lib/settings/use-reader';
 import { useCalendarStyle, useCity } from '@/lib/settings/use-settings';
 
 import { createFestivalSearch, type FestivalSearch } from './festival-search';

@@ -10,7 +10,7 @@ import {
 import type { City } from '@/lib/cities';
 import { addDays, isSupportedDate } from '@/lib/civil-date';
 import { computePanchangDay, type PanchangDay } from '@/lib/panchang';
-import { useReader } from '@/lib/reminders/use-reader';
+import { useReader } from '@/lib/settings/use-reader';
 import { useCalendarStyle, useCity } from '@/lib/settings/use-settings';
 
 /** Fasting days that would only repeat a festival's name, as Sankranti does Makar Sankranti's. */

@@ -8,7 +8,7 @@ import { usePersistentStore } from '@/lib/storage/use-persistent-store';
 
 import { createRemindersController } from './controller';
 import { REMINDERS_STORE } from './reminders-store';
-import { useReader } from './use-reader';
+import { useReader } from '@/lib/settings/use-reader';
 import { RemindersContext } from './use-reminders';
 
 /** Lets the screen paint first, at launch and after a change of settings. */

@@ -17,7 +17,7 @@ import {
 } from './reminders-state';
 import { type OccurrenceKey, REMINDERS_STORE } from './reminders-store';
 import { isOccurrenceSelected } from './selection';
-import { useReader } from './use-reader';
+import { useReader } from '@/lib/settings/use-reader';
 
 export const [RemindersContext, useRemindersController] =
   createRequiredContext<RemindersController>('RemindersContext');
