@@ -1,3 +1,4 @@
+import { assertDate } from '@/lib/assertions';
 import {
   IST_OFFSET_MS,
   MS_PER_DAY,
@@ -6,7 +7,6 @@ import {
   MS_PER_SECOND,
   toDayNumber,
 } from '@/lib/civil-date';
-import { assertDate } from '@/lib/panchang';
 
 import clockHistory from './clock-history.json';
 import { type ClockTime, splitTime } from './clock-time';
@@ -36,7 +36,7 @@ export function resolveClockTime(
   date: string,
   time: string,
 ): { instant: number; clock: IndianClock } {
-  assertDate(date);
+  assertDate('date', date);
   const { hour, minute } = splitTime(time);
   const localMs = toDayNumber(date) * MS_PER_DAY + hour * MS_PER_HOUR + minute * MS_PER_MINUTE;
   const { clock, utcOffsetMs } =

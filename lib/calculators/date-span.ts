@@ -1,6 +1,5 @@
+import { assertDate, throwRangeError } from '@/lib/assertions';
 import { countDaysBetween, countDaysInMonth, joinDate, splitDate } from '@/lib/civil-date';
-
-import { assertCivilDate, throwRangeError } from './assertions';
 
 export const MONTHS_PER_YEAR = 12;
 const DAYS_PER_WEEK = 7;
@@ -53,16 +52,16 @@ function measureSpan(startDate: string, endDate: string): DateSpan {
 
 /** The span from the earlier of the two dates to the later. */
 export function computeDateDifference(firstDate: string, secondDate: string): DateSpan {
-  assertCivilDate('firstDate', firstDate);
-  assertCivilDate('secondDate', secondDate);
+  assertDate('firstDate', firstDate);
+  assertDate('secondDate', secondDate);
   return firstDate <= secondDate
     ? measureSpan(firstDate, secondDate)
     : measureSpan(secondDate, firstDate);
 }
 
 export function computeAge(birthDate: string, onDate: string): Age {
-  assertCivilDate('birthDate', birthDate);
-  assertCivilDate('onDate', onDate);
+  assertDate('birthDate', birthDate);
+  assertDate('onDate', onDate);
   if (onDate < birthDate) throwRangeError('onDate', `on or after birthDate ${birthDate}`, onDate);
 
   const span = measureSpan(birthDate, onDate);

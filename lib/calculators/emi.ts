@@ -1,4 +1,5 @@
-import { assertInteger, assertNumber } from './assertions';
+import { assertInteger, assertNumber } from '@/lib/assertions';
+
 import { MONTHS_PER_YEAR } from './date-span';
 import { FIELD_RULES } from './field-rules';
 import { convertToPaise, divideRounded, PAISE_PER_RUPEE } from './money';

@@ -1,4 +1,5 @@
-import type { Range } from './assertions';
+import type { Range } from '@/lib/assertions';
+
 import { MAX_RUPEES } from './money';
 import { type DecimalErrorCode, type NumberUnit, parseDecimal } from './parse-decimal';
 

@@ -1,4 +1,5 @@
-import { assertInteger, throwRangeError } from './assertions';
+import { assertInteger, throwRangeError } from '@/lib/assertions';
+
 import { divideRounded, MAX_RUPEES, PAISE_PER_RUPEE } from './money';
 
 export const GST_RATES = [0, 3, 5, 12, 18, 28, 40] as const;

@@ -1,4 +1,5 @@
-import { assertNumber } from './assertions';
+import { assertNumber } from '@/lib/assertions';
+
 import { MAX_RUPEES } from './money';
 
 const LAKH = 100_000;

@@ -1,4 +1,4 @@
-import { assertNumber } from './assertions';
+import { assertNumber } from '@/lib/assertions';
 
 export const PAISE_PER_RUPEE = 100;
 export const MAX_RUPEES = 10_000_000_000;

@@ -1,6 +1,6 @@
+import { assertString } from '@/lib/assertions';
 import { groupDigits } from '@/lib/format/numbers';
 
-import { assertString } from './assertions';
 import { convertToAsciiDigits, hasValidGrouping } from './digits';
 import { type FieldRule, getFieldValue } from './field-rules';
 import { MAX_TEXT_LENGTH } from './parse-decimal';

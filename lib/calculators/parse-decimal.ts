@@ -1,4 +1,5 @@
-import { assertString } from './assertions';
+import { assertString } from '@/lib/assertions';
+
 import { convertToAsciiDigits, hasValidGrouping } from './digits';
 import numberWords from './number-words.json';
 

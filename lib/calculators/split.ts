@@ -1,4 +1,5 @@
-import { assertInteger, assertNumber, throwRangeError } from './assertions';
+import { assertInteger, assertNumber, throwRangeError } from '@/lib/assertions';
+
 import { FIELD_RULES } from './field-rules';
 
 const SAFE_RANGE = { min: 0, max: Number.MAX_SAFE_INTEGER };

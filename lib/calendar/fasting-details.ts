@@ -1,5 +1,5 @@
+import { assertDate, throwRangeError } from '@/lib/assertions';
 import { toDayNumber } from '@/lib/civil-date';
-import { assertDate } from '@/lib/panchang';
 
 import type { Almanac } from './almanac';
 import { findFollowedConvention } from './calendar-styles';
@@ -9,7 +9,6 @@ import { createRuleContext } from './occurrences';
 import { matchRule } from './rules/match-rule';
 import { toRashi } from './solar-months';
 import type { CalendarLocation, CalendarStyle, RuleMatch, TimeSpan } from './types';
-import { throwRangeError } from './validation';
 
 export type FastingDetails =
   /** `parana` is the time to break the fast, on the next date, by the Smarta tradition. */
@@ -55,7 +54,7 @@ export function computeFastingDetails(
   if (!isFastingDay(festivalId)) {
     throwRangeError('festivalId', `one of ${FASTING_IDS.join(', ')}`, festivalId);
   }
-  assertDate(date);
+  assertDate('date', date);
   const context = createRuleContext(location, style);
   const { almanac } = context;
   const { rule } = FESTIVALS[festivalId];

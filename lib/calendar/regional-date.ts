@@ -1,6 +1,7 @@
+import { assertDate } from '@/lib/assertions';
 import type { GeoLocation } from '@/lib/astronomy';
 import { splitDate, toDayNumber } from '@/lib/civil-date';
-import { assertDate, assertLocation } from '@/lib/panchang';
+import { assertLocation } from '@/lib/panchang';
 
 import { type Almanac, createAlmanac, TITHIS_PER_PAKSHA } from './almanac';
 import { type Era, STYLE_DEFINITIONS } from './calendar-styles';
@@ -49,7 +50,7 @@ export function computeRegionalDate(
   location: GeoLocation,
   style: CalendarStyle,
 ): RegionalDate {
-  assertDate(date);
+  assertDate('date', date);
   assertLocation(location);
   assertStyle(style);
   const { solar, lunarMonths, era, hasYearName } = STYLE_DEFINITIONS[style];

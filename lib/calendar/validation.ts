@@ -1,32 +1,21 @@
-import { isSupportedDate, MAX_DATE, MAX_YEAR, MIN_DATE, MIN_YEAR } from '@/lib/civil-date';
+import { assertDate, assertInteger, throwRangeError } from '@/lib/assertions';
+import { isSupportedDate, MAX_DATE, MAX_YEAR, MIN_YEAR } from '@/lib/civil-date';
 import { assertLocation } from '@/lib/panchang';
 
 import { CALENDAR_STYLES, isCalendarStyle } from './calendar-styles';
 import { isFestivalId } from './festivals';
 import type { CalendarLocation } from './types';
 
-export function throwRangeError(name: string, requirement: string, value: unknown): never {
-  throw new RangeError(`${name} must be ${requirement}, got ${String(value)}`);
-}
-
-function assertInteger(name: string, value: number, min: number, max: number): void {
-  if (!Number.isInteger(value) || value < min || value > max) {
-    throwRangeError(name, `an integer from ${min} to ${max}`, value);
-  }
-}
-
 export function assertYear(year: number): void {
-  assertInteger('year', year, MIN_YEAR, MAX_YEAR);
+  assertInteger('year', year, { min: MIN_YEAR, max: MAX_YEAR });
 }
 
 export function assertMonth(month: number): void {
-  assertInteger('month', month, 1, 12);
+  assertInteger('month', month, { min: 1, max: 12 });
 }
 
 export function assertDateRange(startDate: string, endDate: string): void {
-  if (!isSupportedDate(startDate)) {
-    throwRangeError('startDate', `a YYYY-MM-DD date from ${MIN_DATE} to ${MAX_DATE}`, startDate);
-  }
+  assertDate('startDate', startDate);
   if (!isSupportedDate(endDate) || endDate < startDate) {
     throwRangeError('endDate', `a YYYY-MM-DD date from ${startDate} to ${MAX_DATE}`, endDate);
   }

@@ -14,4 +14,4 @@ export {
   type PeriodKind,
   type Quality,
 } from './types';
-export { assertDate, assertLocation } from './validation';
+export { assertLocation } from './validation';

@@ -1,3 +1,4 @@
+import { assertDate } from '@/lib/assertions';
 import {
   type Angle,
   createEphemeris,
@@ -15,7 +16,7 @@ import { getWeekdayOfDayNumber, toDayNumber } from '@/lib/civil-date';
 import { KARANA_COUNT, NAKSHATRA_COUNT, YOGA_COUNT } from './constants';
 import { listPeriods } from './periods';
 import type { LimbSpan, PanchangDay } from './types';
-import { assertDate, assertInstant, assertLocation } from './validation';
+import { assertInstant, assertLocation } from './validation';
 
 const TITHI_DEGREES = 12;
 
@@ -35,7 +36,7 @@ function listTithis(elongation: Angle, karanas: LimbSpan[]): LimbSpan[] {
 
 /** Throws a RangeError for a date outside 1900–2100 or a location beyond 60° of latitude. */
 export function computePanchangDay(date: string, location: GeoLocation): PanchangDay {
-  assertDate(date);
+  assertDate('date', date);
   assertLocation(location);
 
   const ephemeris = createEphemeris();

@@ -23,7 +23,7 @@ export const INITIAL_STATE: RemindersState = {
   isInSync: true,
 };
 
-export function isPermissionMissing({ permission }: RemindersState): boolean {
+function isPermissionMissing({ permission }: RemindersState): boolean {
   return permission === 'requestable' || permission === 'denied';
 }
 

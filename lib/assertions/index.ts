@@ -1,3 +1,4 @@
+/** Argument checks. Each throws a RangeError that names the parameter and its value. */
 import { isSupportedDate, MAX_DATE, MIN_DATE } from '@/lib/civil-date';
 
 export type Range = { min: number; max: number };
@@ -23,7 +24,7 @@ export function assertString(name: string, value: string): void {
   if (typeof value !== 'string') throwRangeError(name, 'a string', value);
 }
 
-export function assertCivilDate(name: string, value: string): void {
+export function assertDate(name: string, value: string): void {
   if (!isSupportedDate(value)) {
     throwRangeError(name, `a YYYY-MM-DD date from ${MIN_DATE} to ${MAX_DATE}`, value);
   }
