@@ -5,7 +5,14 @@ const typescriptEslint = require('typescript-eslint');
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
 const PRODUCTION_FILES = ['index.tsx', '{app,components,lib}/**/*.{ts,tsx}'];
 
-const ENGINE_MODULES = ['astronomy', 'panchang', 'calendar', 'calculators', 'civil-date'];
+const ENGINE_MODULES = [
+  'astronomy',
+  'panchang',
+  'calendar',
+  'calculators',
+  'civil-date',
+  'assertions',
+];
 const PURE_MODULES = [...ENGINE_MODULES, 'cities', 'search', 'station-names', 'format'];
 
 const toSourceGlobs = (modules) => modules.map((name) => `lib/${name}/**/*.ts`);

@@ -36,7 +36,7 @@ function checkBundle(platform: string): void {
 
 execSync('expo export --platform android --platform ios --source-maps', {
   cwd: PROJECT_DIRECTORY,
-  stdio: ['ignore', 'ignore', 'inherit'],
+  stdio: 'inherit',
   // The address is only compiled in; nothing requests it.
   env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
 });

@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { CATALOG_LOADERS } from './catalogs';
 import { LANGUAGES } from './languages';
 
@@ -66,4 +69,25 @@ describe.each(Object.entries(SCRIPT_NAMES))('catalog %s', (language, scriptName)
 
 test.each(LANGUAGES)('catalog %s abbreviates each tithi distinctly', (language) => {
   expect(new Set(CATALOG_LOADERS[language]().terms.tithisShort).size).toBe(16);
+});
+
+function readSourceText() {
+  return ['components', 'lib']
+    .flatMap((directory) =>
+      readdirSync(directory, { recursive: true }).map((name) => path.join(directory, name)),
+    )
+    .filter((filePath) => /(?<!\.test|\.d)\.tsx?$/.test(filePath))
+    .map((filePath) => readFileSync(filePath, 'utf8'))
+    .join('\n');
+}
+
+test('every English key is named by a string or a template in the source', () => {
+  const keyLiterals = readSourceText().match(/(?<=['`])[a-z]\w*\.(?:[\w.-]|\$\{[^}]+\})+(?=['`])/g);
+  // A literal also covers the keys below it, and its plural forms.
+  const patterns = keyLiterals.map(
+    (literal) => new RegExp(`^${literal.replace(/\$\{[^}]+\}/g, '[^.]+')}($|[._])`),
+  );
+  expect(
+    [...englishTexts.keys()].filter((key) => !patterns.some((pattern) => pattern.test(key))),
+  ).toEqual([]);
 });
