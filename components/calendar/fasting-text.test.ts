@@ -13,20 +13,23 @@ function parseSpan(start: string, end: string) {
 
 test.each<[string, FastingDetails]>([
   [
-    'Break the fast: 6:20 – 8:40 AM, 12 Oct',
+    'Break the fast: 6:20 – 8:40\u00A0AM, 12 Oct',
     { festivalId: 'ekadashi', parana: parseSpan('12T06:20', '12T08:40') },
   ],
   [
-    'Puja time: 5:55 – 8:25 PM',
+    'Puja time: 5:55 – 8:25\u00A0PM',
     { festivalId: 'pradosh', window: parseSpan('11T17:55', '11T20:25') },
   ],
-  ['Moonrise: 7:20 PM', { festivalId: 'sankashti-chaturthi', moonrise: parseTime('11T19:20') }],
   [
-    'Tithi: 8:49 PM, 10 Oct – 7:07 PM',
+    'Moonrise: 7:20\u00A0PM',
+    { festivalId: 'sankashti-chaturthi', moonrise: parseTime('11T19:20') },
+  ],
+  [
+    'Tithi: 8:49\u00A0PM, 10 Oct – 7:07\u00A0PM',
     { festivalId: 'amavasya', tithi: parseSpan('10T20:49', '11T19:07') },
   ],
   [
-    'The Sun enters Tula: 2:12 AM',
+    'The Sun enters Tula: 2:12\u00A0AM',
     { festivalId: 'sankranti', rashi: 6, instant: parseTime('11T02:12') },
   ],
 ])('a fast on 11 October reads "%s"', (expected, details) => {

@@ -144,8 +144,8 @@ describe('regional almanac', () => {
       expect.arrayContaining([
         '🙏 Panchang · Delhi',
         'Monday, 24 January 2022',
-        '🌅 Sunrise: 7:13 AM',
-        '⛔ Rahu Kalam: 8:33 – 9:53 AM',
+        '🌅 Sunrise: 7:13\u00A0AM',
+        '⛔ Rahu Kalam: 8:33 – 9:53\u00A0AM',
       ]),
     );
   });

@@ -19,5 +19,5 @@ test('the minute tick renders no text but the countdown', async () => {
 
   await advanceTime(60_000);
 
-  expect(mockRenderedTexts).toEqual(['Next: Rahu Kalam', 'Starts 8:33 AM · in 32 min']);
+  expect(mockRenderedTexts).toEqual(['Next: Rahu Kalam', 'Starts 8:33\u00A0AM · in 32 min']);
 });
