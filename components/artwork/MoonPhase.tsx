@@ -5,7 +5,7 @@ import { useColors } from '@/lib/theme/use-colors';
 const RADIUS = 48;
 
 /** The lit limb is on the right while the Moon waxes, as seen from India. */
-export function buildLitPath(elongationDegrees: number): string {
+function buildLitPath(elongationDegrees: number): string {
   const isWaxing = elongationDegrees < 180;
   const cosine = Math.cos((elongationDegrees * Math.PI) / 180);
   const isCrescent = cosine > 0;

@@ -9,14 +9,15 @@ import { Touchable } from '@/components/ui/Touchable';
 import { type Language, LANGUAGES, NATIVE_LANGUAGE_NAMES } from '@/lib/i18n/languages';
 import { useLanguage } from '@/lib/i18n/use-language';
 import { loadLanguagePickerFonts } from '@/lib/theme/fonts';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 const GRID_CLASS = 'flex-row flex-wrap gap-2.5';
-const TILE_CLASS = 'min-h-[76px] grow basis-2/5';
 
 export function LanguageGrid({ onSelect }: { onSelect: (language: Language) => void }) {
   const { t } = useTranslation();
   const currentLanguage = useLanguage();
   const [areFontsLoaded, setAreFontsLoaded] = useState(false);
+  const tileClass = clsx('min-h-[76px] grow', useIsLargeText() ? 'basis-full' : 'basis-2/5');
 
   useEffect(() => {
     void loadLanguagePickerFonts().then(() => setAreFontsLoaded(true));
@@ -27,7 +28,7 @@ export function LanguageGrid({ onSelect }: { onSelect: (language: Language) => v
       <Skeleton>
         <View className={GRID_CLASS}>
           {LANGUAGES.map((language) => (
-            <SkeletonBlock key={language} className={TILE_CLASS} />
+            <SkeletonBlock key={language} className={tileClass} />
           ))}
         </View>
       </Skeleton>
@@ -48,7 +49,7 @@ export function LanguageGrid({ onSelect }: { onSelect: (language: Language) => v
             label={`${nativeName}, ${translatedName}`}
             onPress={() => onSelect(language)}
             className={clsx(
-              TILE_CLASS,
+              tileClass,
               'justify-center rounded-card border px-2 py-2',
               isSelected ? 'border-secondary bg-secondary' : 'border-border bg-card',
             )}

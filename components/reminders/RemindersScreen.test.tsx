@@ -148,7 +148,7 @@ describe('the list', () => {
     await launch('/reminders');
     await pressButton(/^Repeating reminders/);
     await pressControl('switch', 'Ekadashi');
-    expect(screen.getByText('Rama Ekadashi')).toBeOnTheScreen();
+    expect(screen.getByText('Rama Ekadashi', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 });
 

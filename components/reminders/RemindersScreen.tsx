@@ -19,7 +19,6 @@ import { MAX_SCHEDULED_COUNT } from '@/lib/reminders/planner';
 import { REMINDERS_STORE, SERIES_IDS } from '@/lib/reminders/reminders-store';
 import { useReminderProblem, useUpcomingReminders } from '@/lib/reminders/use-reminders';
 import { useStoredField } from '@/lib/storage/use-persistent-store';
-import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { ReminderProblemNotice } from './ReminderProblemNotice';
 import { ReminderRow } from './ReminderRow';
@@ -28,7 +27,6 @@ import { SeriesSheet } from './SeriesSheet';
 
 function SeriesRow({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const selectedSeries = useStoredField(REMINDERS_STORE, 'series');
   const selectedNames = SERIES_IDS.filter((id) => selectedSeries.includes(id)).map((id) =>
     getSeriesName(id, t),
@@ -36,7 +34,7 @@ function SeriesRow({ onPress }: { onPress: () => void }) {
   return (
     <Card>
       <ListRow
-        icon={isLargeText ? undefined : Repeat}
+        icon={Repeat}
         title={t('reminders.series.title')}
         subtitle={selectedNames.join(' · ') || t('reminders.series.hint')}
         onPress={onPress}

@@ -46,6 +46,19 @@ describe('a failing storage write', () => {
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   });
 
+  test('can be closed', async () => {
+    await failThemeChange();
+    await pressControl('button', 'Close');
+    expect(screen.queryByText(/could not be saved/)).toBeNull();
+  });
+
+  test('is shown again after the next failed change', async () => {
+    await failThemeChange();
+    await pressControl('button', 'Close');
+    await pressControl('radio', 'Gold + Deep Green');
+    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  });
+
   test('is repeated by Retry', async () => {
     const storage = await failThemeChange();
     storage.shouldFailWrites = false;

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { LocaleProvider, Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { ReminderTapHandler } from '@/components/reminders/ReminderTapHandler';
-import { VideoOverlay } from '@/components/tv/VideoOverlay';
+import { VideoOverlay, VideoUnderlay } from '@/components/tv/VideoOverlay';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { ToastProvider } from '@/components/ui/Toast';
 import { CatalogProvider } from '@/lib/catalog/CatalogProvider';
 import { useDirection } from '@/lib/i18n/use-language';
@@ -28,18 +28,20 @@ export function RootLayout() {
         <CatalogProvider>
           <PlaybackProvider>
             <RemindersProvider>
-              <BottomSheetModalProvider>
-                <Stack screenOptions={stackOptions}>
-                  <Stack.Protected guard={isOnboarded}>
-                    <Stack.Screen name="(main)" />
-                  </Stack.Protected>
-                  <Stack.Protected guard={!isOnboarded}>
-                    <Stack.Screen name="welcome" />
-                  </Stack.Protected>
-                </Stack>
+              <SheetProvider>
+                <VideoUnderlay>
+                  <Stack screenOptions={stackOptions}>
+                    <Stack.Protected guard={isOnboarded}>
+                      <Stack.Screen name="(main)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={!isOnboarded}>
+                      <Stack.Screen name="welcome" />
+                    </Stack.Protected>
+                  </Stack>
+                </VideoUnderlay>
                 <VideoOverlay />
                 {isOnboarded && <ReminderTapHandler />}
-              </BottomSheetModalProvider>
+              </SheetProvider>
             </RemindersProvider>
           </PlaybackProvider>
         </CatalogProvider>

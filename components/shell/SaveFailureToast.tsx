@@ -1,20 +1,24 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Toast } from '@/components/ui/Toast';
 import { useStoreRegistry } from '@/lib/storage/use-persistent-store';
 
-/** Stays on screen while any store holds changes that could not be written. */
+/** Shows while any store holds changes that could not be written. Closing hides it until the next change. */
 export function SaveFailureToast() {
   const { t } = useTranslation();
   const { saveStatus, retryFailedSaves } = useStoreRegistry();
-  const hasUnsavedChanges = useStore(saveStatus, (status) => status.hasUnsavedChanges);
+  // Every change of a store replaces the status object.
+  const failedStatus = useStore(saveStatus, (status) => (status.hasUnsavedChanges ? status : null));
+  const [closedStatus, setClosedStatus] = useState<typeof failedStatus>(null);
 
-  if (!hasUnsavedChanges) return null;
+  if (failedStatus === null || failedStatus === closedStatus) return null;
   return (
     <Toast
       message={t('errors.saveFailed')}
       action={{ label: t('common.retry'), onPress: retryFailedSaves }}
+      onClose={() => setClosedStatus(failedStatus)}
     />
   );
 }

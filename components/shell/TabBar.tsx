@@ -24,12 +24,14 @@ export const TABS = [
 ] as const;
 
 const MIN_BOTTOM_MARGIN = 12;
+const BAR_RADIUS = 20;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { setHeight } = useBottomBarHeight();
   const shadow = useFloatingShadow();
   const activeRouteName = state.routes[state.index]?.name;
+  const bottomMargin = Math.max(insets.bottom, MIN_BOTTOM_MARGIN);
 
   function openTab(routeName: string): void {
     // Screens listen to `tabPress` to scroll to the top or return to their first page.
@@ -41,9 +43,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       className="absolute bottom-0 w-full max-w-[640px] gap-2 self-center px-3"
-      style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
+      style={{ paddingBottom: bottomMargin }}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
+      {/* Covers the strip below the bar, where scrolling content would show as cut-off text. */}
+      <View
+        className="absolute inset-x-0 bottom-0 bg-background"
+        style={{ height: bottomMargin + BAR_RADIUS }}
+      />
       <RadioPlayerBar />
       <View
         role="tablist"

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 
 import { useColors } from '@/lib/theme/use-colors';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -36,6 +37,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { surfaceClass, color } = VARIANTS[variant];
   return (
     <Touchable
@@ -53,7 +55,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={colors[color]} />
       ) : (
-        icon && <Icon icon={icon} color={color} />
+        icon && !isLargeText && <Icon icon={icon} color={color} />
       )}
       <Text weight="semibold" color={color} align="center" className="shrink">
         {label}

@@ -4,6 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
+
 import { Icon, IconTile } from './Icon';
 import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
@@ -14,18 +16,22 @@ const ROW_CLASS = 'min-h-[60px] flex-1 flex-row items-center gap-3 px-3.5 py-2';
 type RowContentProps = {
   title: string;
   subtitle?: string;
-  /** Drawn on a tinted tile, unless `leading` is given. */
+  /** Drawn on a tinted tile, unless `leading` is given or large text needs the width. */
   icon?: LucideIcon;
   leading?: ReactNode;
   trailing?: ReactNode;
 };
 
 function RowContent({ title, subtitle, icon, leading, trailing }: RowContentProps) {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      {leading ?? (icon && <IconTile icon={icon} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} />)}
       <View className="flex-1">
-        <Text weight="semibold">{title}</Text>
+        {/* Twice the body size would break long Malayalam and Tamil words. */}
+        <Text size={isLargeText ? 'small' : 'body'} weight="semibold">
+          {title}
+        </Text>
         {subtitle ? (
           <Text size="small" color="mutedForeground">
             {subtitle}

@@ -43,7 +43,7 @@ export function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps) {
       )}
       <Text
         role="heading"
-        size={onBack ? 'title' : 'display'}
+        size={onBack ? 'header' : 'display'}
         weight="semibold"
         className={onBack ? 'ms-1.5 flex-1' : 'flex-1'}
       >

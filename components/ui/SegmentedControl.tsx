@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={clsx(
-                'grow justify-center rounded-[10px] px-2',
+                'grow justify-center rounded-[10px] px-1',
                 isSelected && 'bg-secondary',
               )}
             >

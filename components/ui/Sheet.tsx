@@ -16,6 +16,7 @@ import { TRANSITION_MS } from '@/lib/theme/motion';
 import { useColors } from '@/lib/theme/use-colors';
 
 import { IconButton } from './IconButton';
+import { useRegisterSheet } from './SheetProvider';
 import { Text } from './Text';
 
 const TOP_CLEARANCE = 24;
@@ -66,6 +67,7 @@ export function Sheet({ title, subtitle, leading, onClose, children }: SheetProp
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  useRegisterSheet();
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -108,7 +110,7 @@ export function Sheet({ title, subtitle, leading, onClose, children }: SheetProp
           <View className="flex-row items-center gap-3">
             {leading}
             <View className="flex-1">
-              <Text role="heading" size="title" weight="semibold">
+              <Text role="heading" size="header" weight="semibold">
                 {title}
               </Text>
               {subtitle ? (

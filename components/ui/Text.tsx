@@ -35,6 +35,7 @@ export function Text({
   align = 'start',
   language,
   className,
+  'aria-live': liveRegion,
   ...nativeProps
 }: TextProps) {
   const appLanguage = useLanguage();
@@ -46,6 +47,8 @@ export function Text({
   return (
     <NativeText
       {...nativeProps}
+      // React Native maps `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={maxScale}
       // Nastaliq glyphs overhang their advance width.
       className={clsx(ALIGN_CLASSES[align], script === 'nastaliq' && 'px-0.5', className)}

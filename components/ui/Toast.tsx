@@ -18,8 +18,8 @@ export { useShowError };
 /** An error that floats below the screen's header. */
 export function Toast({
   message,
-  action,
-}: Pick<ComponentProps<typeof Notice>, 'message' | 'action'>) {
+  ...controls
+}: Pick<ComponentProps<typeof Notice>, 'message' | 'action' | 'onClose'>) {
   const insets = useSafeAreaInsets();
   const shadow = useFloatingShadow();
 
@@ -27,7 +27,7 @@ export function Toast({
 
   return (
     <View className="absolute inset-x-4 rounded-card" style={{ top: insets.top + 64, ...shadow }}>
-      <Notice tone="error" icon={CircleAlert} message={message} action={action} />
+      <Notice tone="error" icon={CircleAlert} message={message} {...controls} />
     </View>
   );
 }

@@ -14,6 +14,8 @@ export function WeekdayRow() {
         <Text
           key={weekday}
           size="compact"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           weight="semibold"
           align="center"
           color={weekday === 0 ? 'inauspicious' : 'mutedForeground'}

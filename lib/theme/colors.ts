@@ -9,7 +9,6 @@ export const THEMES = [
 export const DARK_MODES = ['off', 'on', 'system'] as const;
 
 export type Theme = (typeof THEMES)[number];
-export type DarkMode = (typeof DARK_MODES)[number];
 export type ColorScheme = 'light' | 'dark';
 
 /** Colours that are the same in every theme and colour scheme. */

@@ -8,6 +8,8 @@ export const TEXT_SIZES = {
   caption: { fontSize: 12, maxScale: 2 },
   small: { fontSize: 14, maxScale: 2 },
   body: { fontSize: 16, maxScale: 2 },
+  // The title of a screen or a sheet shares its row with a button, so it grows less.
+  header: { fontSize: 19, maxScale: 1.45 },
   title: { fontSize: 20, maxScale: 1.6 },
   headline: { fontSize: 24, maxScale: 1.4 },
   display: { fontSize: 28, maxScale: 1.3 },

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { splitDate } from '@/lib/civil-date';
 import { useToday } from '@/lib/clock/use-clock';
 import { useFormatter } from '@/lib/i18n/use-formatter';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { Card } from '../Card';
 import { Text } from '../Text';
@@ -31,6 +32,7 @@ export function PickerGrid({ unit, pageDate, choices, limits, value, onChoose }:
   const { formatDate } = useFormatter();
   const today = useToday();
   const isDayGrid = unit === 'day';
+  const wideCellClass = useIsLargeText() ? 'w-1/2 px-1' : 'w-1/3 px-1';
 
   function getCellText({ first, last }: DateRange): string {
     const { year, month, day } = splitDate(first);
@@ -61,7 +63,7 @@ export function PickerGrid({ unit, pageDate, choices, limits, value, onChoose }:
               onPress={() => onChoose(choice)}
               className={clsx(
                 'justify-center',
-                isDayGrid ? 'w-[14.28%] px-0.5' : 'w-1/3 px-1',
+                isDayGrid ? 'w-[14.28%] px-0.5' : wideCellClass,
                 isDisabled && 'opacity-30',
               )}
             >
@@ -73,6 +75,8 @@ export function PickerGrid({ unit, pageDate, choices, limits, value, onChoose }:
               >
                 <Text
                   size="cell"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   align="center"
                   weight={isSelected || isCurrent ? 'semibold' : 'regular'}
                   color={isSelected ? 'secondaryForeground' : 'foreground'}
