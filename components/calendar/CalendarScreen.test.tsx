@@ -101,7 +101,22 @@ describe('the Day sheet', () => {
 
   test('opened by a link shows its month behind it', async () => {
     await renderCalendar('?date=2031-03-09');
-    expect(screen.getByText('March 2031')).toBeOnTheScreen();
+    expect(screen.getByText('March 2031', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('hides the screen behind it from screen readers', async () => {
+    await renderCalendar('?date=2027-10-29');
+    expect(screen.queryByRole('button', { name: 'Next month' })).toBeNull();
+  });
+
+  test('names Amavasya once', async () => {
+    await renderCalendar('?date=2027-10-29');
+    expect(screen.getAllByText('Amavasya')).toHaveLength(1);
+  });
+
+  test("shows the Sun's entry into Makara on the card of Makar Sankranti", async () => {
+    await renderCalendar('?date=2027-01-15');
+    expect(screen.getByText(/^The Sun enters Makara: .*14 Jan$/)).toBeOnTheScreen();
   });
 
   test('shows a skipped tithi', async () => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenFrame, useContentPadding } from '@/components/ui/Screen';
 import { isSupportedDate } from '@/lib/civil-date';
@@ -17,7 +18,6 @@ import { MonthFestivals } from './MonthFestivals';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader, RegionalMonthLine } from './MonthHeader';
 import { SwipeArea } from './SwipeArea';
-import { TODAY_BUTTON_CLEARANCE, TodayButton } from './TodayButton';
 import { useCalendarMonth } from './use-calendar-month';
 import { useOpenDate } from './use-open-date';
 
@@ -28,7 +28,7 @@ export function CalendarScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const isLargeText = useIsLargeText();
-  const { paddingHorizontal, paddingBottom } = useContentPadding();
+  const contentPadding = useContentPadding();
   const { openDate, setOpenDate, isParameterInvalid } = useOpenDate();
   /** `null` follows the current month, also across midnight. */
   const [pinnedMonthStart, setPinnedMonthStart] = useState<string | null>(null);
@@ -50,24 +50,30 @@ export function CalendarScreen() {
   // A link or a notification can open a day of another month.
   if (openDate !== null && getMonthStart(openDate) !== monthStart) showMonth(openDate);
 
+  // The row has the button's height in every month, so that the grid does not jump.
+  const regionalMonthRow = (
+    <View className={isLargeText ? 'items-start' : '-mb-2 min-h-12 flex-row items-center gap-1'}>
+      <View className={isLargeText ? undefined : 'flex-1'}>
+        <RegionalMonthLine monthStart={monthStart} />
+      </View>
+      {!isCurrentMonth && (
+        <Button variant="plain" label={t('common.today')} onPress={() => showMonth(today)} />
+      )}
+    </View>
+  );
+
   return (
     <ScreenFrame
       header={
         <View className="flex-1">
           <MonthHeader monthStart={monthStart} onStep={stepMonth} onSelectMonth={showMonth} />
-          {!isLargeText && <RegionalMonthLine monthStart={monthStart} />}
+          {!isLargeText && regionalMonthRow}
         </View>
       }
     >
-      <ScrollView
-        contentContainerStyle={{
-          gap: 12,
-          paddingHorizontal,
-          paddingBottom: paddingBottom + (isCurrentMonth ? 0 : TODAY_BUTTON_CLEARANCE),
-        }}
-      >
+      <ScrollView contentContainerStyle={{ ...contentPadding, gap: 12 }}>
         {isParameterInvalid && <Notice icon={CircleAlert} message={t('calendar.invalidDate')} />}
-        {isLargeText && <RegionalMonthLine monthStart={monthStart} />}
+        {isLargeText && regionalMonthRow}
         <SwipeArea
           testID="calendar-month"
           minDistance={MONTH_SWIPE_DISTANCE}
@@ -83,7 +89,6 @@ export function CalendarScreen() {
         {!isLargeText && <GridLegend exampleSolarDay={days[0]?.solarDay ?? null} />}
         <MonthFestivals days={days} today={today} onOpenDate={setOpenDate} />
       </ScrollView>
-      {!isCurrentMonth && <TodayButton onPress={() => showMonth(today)} />}
       {openDate !== null && <DaySheet date={openDate} onClose={() => setOpenDate(null)} />}
     </ScreenFrame>
   );

@@ -22,6 +22,8 @@ import { openTab } from './open-tab';
 import { TithiCard } from './TithiCard';
 import { useCalendarDay } from './use-calendar-month';
 
+const FASTING_ID_BY_TITHI_INDEX: Record<number, FestivalId> = { 15: 'purnima', 30: 'amavasya' };
+
 /** Open while it is mounted. `date` must be a supported date. */
 export function DaySheet({ date, onClose }: { date: string; onClose: () => void }) {
   const { t } = useTranslation();
@@ -36,6 +38,10 @@ export function DaySheet({ date, onClose }: { date: string; onClose: () => void 
   const [blockedId, setBlockedId] = useState<FestivalId | null>(null);
   const hasSwitches = date > today && day.occurrences.length > 0;
   const isThisYear = splitDate(date).year === splitDate(today).year;
+  // The card of a Purnima or Amavasya fast already has that tithi's name and end.
+  const isTithiOnFastingCard =
+    day.skippedTithiIndex === null &&
+    fasting.some(({ festivalId }) => festivalId === FASTING_ID_BY_TITHI_INDEX[day.tithiIndex]);
   const { lunarMonth } = regionalDate;
   const regionalNames = [
     terms.getRegionalMonthDay(regionalDate, style),
@@ -66,7 +72,7 @@ export function DaySheet({ date, onClose }: { date: string; onClose: () => void 
       onClose={onClose}
     >
       {hasSwitches && blockedId === null && <ReminderProblemNotice />}
-      <TithiCard day={day} />
+      {!isTithiOnFastingCard && <TithiCard day={day} />}
       {[...own, ...fasting].map(renderCard)}
       {!isDeviceOnIst && (
         <Text size="small" color="mutedForeground" className="mx-1">

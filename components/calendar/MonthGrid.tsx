@@ -47,6 +47,8 @@ function DayCell({ day, today, isSelected, onOpenDate }: DayCellProps) {
           size="compact"
           align="center"
           color={todayColor ?? 'mutedForeground'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           className="-mt-0.5"
         >
           {day.tithiAbbreviation}

@@ -16,8 +16,11 @@ import { useFormatter } from '@/lib/i18n/use-formatter';
 import { useLanguage } from '@/lib/i18n/use-language';
 import { useTerms } from '@/lib/i18n/use-terms';
 import { useCalendarStyle } from '@/lib/settings/use-settings';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { getMonthEnd } from './month-range';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 type MonthHeaderProps = {
   monthStart: string;
@@ -28,8 +31,9 @@ type MonthHeaderProps = {
 export function MonthHeader({ monthStart, onStep, onSelectMonth }: MonthHeaderProps) {
   const { t } = useTranslation();
   const title = useFormatter().formatDate(monthStart, 'monthYear');
-  // Month names in the other scripts are too wide for the larger size at 360 points.
-  const titleSize = useLanguage() === 'en' ? 'headline' : 'title';
+  const isLargeText = useIsLargeText();
+  // At 360 points the larger size fits only English month names at a normal text size.
+  const titleSize = useLanguage() === 'en' && !isLargeText ? 'headline' : 'header';
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -89,7 +93,11 @@ export function RegionalMonthLine({ monthStart }: { monthStart: string }) {
     useRegionalDate(getMonthEnd(startDate)),
   ];
   const months = joinDistinct(regionalDates.map((date) => terms.getRegionalMonthName(date, style)));
-  const years = joinDistinct(regionalDates.map(terms.getRegionalYearName));
+  // A line breaks before a year's name rather than inside it, unless large text leaves no room.
+  const yearSpace = useIsLargeText() ? ' ' : NO_BREAK_SPACE;
+  const years = joinDistinct(
+    regionalDates.map((date) => terms.getRegionalYearName(date).replaceAll(' ', yearSpace)),
+  );
 
   return (
     <Text size="small" color="mutedForeground">

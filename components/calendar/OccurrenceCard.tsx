@@ -21,6 +21,7 @@ import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { formatFastingTime } from './fasting-text';
 import { formatRule } from './rule-text';
+import { useCalendarDay } from './use-calendar-month';
 
 type OccurrenceCardProps = { occurrence: FestivalOccurrence; onBlocked: () => void };
 
@@ -34,14 +35,20 @@ export function OccurrenceCard({ occurrence, onBlocked }: OccurrenceCardProps) {
   const isLargeText = useIsLargeText();
   const { festivalId, date, rashi } = occurrence;
   const regionalDate = useRegionalDate(date);
+  const { occurrences } = useCalendarDay(date);
 
   function getSolarMonthName(monthRashi: number): string {
     if (regionalDate.system === 'lunar') return t(`terms.rashis.${monthRashi}`);
     return terms.getRegionalMonthName({ ...regionalDate, month: monthRashi + 1 }, style);
   }
 
-  const fastingTime = isFastingDay(festivalId)
-    ? formatFastingTime(computeFastingDetails(festivalId, date, city, style), date, t)
+  // The card of Makar Sankranti replaces that of the Sankranti fast, so it shows that time.
+  const replacesSankranti =
+    festivalId === 'makar-sankranti' &&
+    occurrences.some((other) => other.festivalId === 'sankranti');
+  const timedId = replacesSankranti ? 'sankranti' : festivalId;
+  const fastingTime = isFastingDay(timedId)
+    ? formatFastingTime(computeFastingDetails(timedId, date, city, style), date, t)
     : null;
   const explanation =
     festivalId === 'ekadashi'
@@ -51,7 +58,7 @@ export function OccurrenceCard({ occurrence, onBlocked }: OccurrenceCardProps) {
   return (
     <ListCard>
       <View accessible className="flex-row gap-3 px-3.5 py-2.5">
-        {!isLargeText && <IconTile icon={fastingTime ? MoonStar : Sparkles} />}
+        {!isLargeText && <IconTile icon={isFastingDay(festivalId) ? MoonStar : Sparkles} />}
         <View className="flex-1">
           <Text weight="semibold">{terms.getFestivalName(occurrence)}</Text>
           {fastingTime !== null && <Text size="small">{fastingTime}</Text>}

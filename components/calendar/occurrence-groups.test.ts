@@ -1,6 +1,7 @@
+import { listFestivalsBetween } from '@/lib/calendar';
 import { DELHI } from '@/tests/reminders-harness';
 
-import { listNextOwnFestivals } from './occurrence-groups';
+import { groupOccurrences, listNextOwnFestivals } from './occurrence-groups';
 
 function listNextIds(date: string): string[] {
   const reader = { languageCode: 'en', stateCode: 'IN-DL' };
@@ -15,4 +16,15 @@ test('the next festivals include today and continue into the next year', () => {
 
 test('the next festivals end with the supported range', () => {
   expect(listNextIds('2100-12-20')).toEqual(['christmas']);
+});
+
+test.each([
+  ['hi', 'IN-DL', 'makar-sankranti'],
+  ['ta', 'IN-TN', 'sankranti'],
+])('a reader of %s in %s sees Makar Sankranti once, as %s', (languageCode, stateCode, expected) => {
+  const occurrences = listFestivalsBetween('2027-01-01', '2027-01-31', DELHI, 'purnimanta');
+  const ids = Object.values(groupOccurrences(occurrences, { languageCode, stateCode }))
+    .flat()
+    .map(({ festivalId }) => festivalId);
+  expect(ids.filter((id) => id.endsWith('sankranti'))).toEqual([expected]);
 });

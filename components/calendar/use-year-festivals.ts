@@ -7,7 +7,7 @@ import { useReader } from '@/lib/settings/use-reader';
 import { useCalendarStyle, useCity } from '@/lib/settings/use-settings';
 
 import { createFestivalSearch, type FestivalSearch } from './festival-search';
-import { groupOccurrences } from './occurrence-groups';
+import { groupOccurrences, removeDuplicateSankranti } from './occurrence-groups';
 
 export type FestivalFilter = 'own' | 'fasting' | 'all';
 
@@ -35,6 +35,9 @@ export function useYearFestivals(
     return () => clearTimeout(timer);
   }, []);
 
-  if (query.trim()) return getFestivalSearch()(occurrences, query);
-  return filter === 'all' ? occurrences : groupOccurrences(occurrences, reader)[filter];
+  if (query.trim())
+    return removeDuplicateSankranti(getFestivalSearch()(occurrences, query), reader);
+  return filter === 'all'
+    ? removeDuplicateSankranti(occurrences, reader)
+    : groupOccurrences(occurrences, reader)[filter];
 }
