@@ -28,7 +28,7 @@ export function GoodTimesScreen() {
   const currentSlot = useCurrentSlot(table, date);
 
   const sections = [
-    { title: t('common.now'), slots: currentSlot ? [currentSlot] : [] },
+    { title: t('common.now'), slots: currentSlot ? [currentSlot] : [], hasNowLabel: false },
     { title: t('goodTimes.day'), slots: slots.filter(({ isNight }) => !isNight) },
     { title: t('goodTimes.night'), slots: slots.filter(({ isNight }) => isNight) },
   ].filter((section) => section.slots.length > 0);
@@ -58,6 +58,7 @@ export function GoodTimesScreen() {
                 quality={slot.quality}
                 intervals={[slot]}
                 date={date}
+                hasNowLabel={section.hasNowLabel}
               />
             ))}
           </ListCard>

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useSavedBirthStar } from '@/lib/birth-details/use-birth-details';
+import { useBirthDetails, useSavedBirthStar } from '@/lib/birth-details/use-birth-details';
 import { useFormatter } from '@/lib/i18n/use-formatter';
 import { computeStarGuidance, type PanchangDay, type Quality } from '@/lib/panchang';
 
@@ -54,14 +54,15 @@ export function MyStarCard({ day, onExplain }: MyStarCardProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const birthStar = useSavedBirthStar();
+  const hasBirthDetails = useBirthDetails() !== null;
 
   if (!birthStar) {
     return (
       <Card>
         <ListRow
           icon={Star}
-          title={t('myStar.addTitle')}
-          subtitle={t('myStar.addSubtitle')}
+          title={t(hasBirthDetails ? 'birthStar.title' : 'myStar.addTitle')}
+          subtitle={t(hasBirthDetails ? 'birthStar.dependsOnTime' : 'myStar.addSubtitle')}
           onPress={() => router.navigate('/birth-star')}
         />
       </Card>

@@ -17,6 +17,9 @@ import { useCity } from '@/lib/settings/use-settings';
 
 import { ShareButton } from './ShareButton';
 
+/** Longer city names, such as Thiruvananthapuram, do not fit at the header size. */
+const MAX_HEADER_NAME_LENGTH = 12;
+
 type PanchangHeaderProps = { day: PanchangDay; onSelectDate: (date: string) => void };
 
 export function PanchangHeader({ day, onSelectDate }: PanchangHeaderProps) {
@@ -32,7 +35,13 @@ export function PanchangHeader({ day, onSelectDate }: PanchangHeaderProps) {
         className="flex-1 flex-row items-center gap-1.5"
       >
         <Icon icon={MapPin} color="primaryText" />
-        <Text size="title" weight="semibold" className="shrink">
+        <Text
+          size={cityName.length > MAX_HEADER_NAME_LENGTH ? 'cell' : 'header'}
+          weight="semibold"
+          numberOfLines={cityName.includes(' ') ? 2 : 1}
+          adjustsFontSizeToFit
+          className="shrink"
+        >
           {cityName}
         </Text>
         <Icon icon={ChevronDown} size={18} color="mutedForeground" />

@@ -26,15 +26,15 @@ function EventCell({ icon, name, value }: EventCellProps) {
       className="pe-1"
       style={{ width: isLargeText ? '100%' : '50%' }}
     >
-      <Text size="small" color="mutedForeground">
-        {name}
-      </Text>
       <View className="flex-row items-center gap-1.5">
         <Icon icon={icon} size={18} color="primaryText" />
-        <Text size="small" weight="semibold" className="flex-1">
-          {value}
+        <Text size="small" color="mutedForeground" className="flex-1">
+          {name}
         </Text>
       </View>
+      <Text size="small" weight="semibold">
+        {value}
+      </Text>
     </View>
   );
 }

@@ -18,11 +18,20 @@ type TimingRowProps = {
   quality: Quality;
   intervals: { start: number; end: number }[];
   date: string;
+  /** False below a heading that already says "Now". */
+  hasNowLabel?: boolean;
   onPress?: () => void;
 };
 
 /** A named good or bad time, highlighted while one of its intervals is active. */
-export function TimingRow({ name, quality, intervals, date, onPress }: TimingRowProps) {
+export function TimingRow({
+  name,
+  quality,
+  intervals,
+  date,
+  hasNowLabel = true,
+  onPress,
+}: TimingRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatTimeRange } = useFormatter();
@@ -39,7 +48,7 @@ export function TimingRow({ name, quality, intervals, date, onPress }: TimingRow
       <Icon icon={icon} size={18} color={color} />
       <View className="shrink">
         <Text weight="semibold">{name}</Text>
-        {isActive && (
+        {isActive && hasNowLabel && (
           <Text size="small" weight="semibold" color={color}>
             {t('common.now')}
           </Text>
