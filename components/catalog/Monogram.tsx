@@ -4,8 +4,6 @@ import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
 import { MONOGRAM_GRADIENTS } from '@/lib/theme/colors';
 
-const LARGE_SIZE = 56;
-
 function selectGradient(seed: string): readonly [string, string] {
   let hash = 0;
   for (let index = 0; index < seed.length; index += 1)
@@ -17,19 +15,14 @@ type MonogramProps = {
   /** Selects the colour, so that an entry has the same one in every list and language. */
   seed: string;
   text: string;
-  size?: number;
 };
 
-export function Monogram({ seed, text, size = 44 }: MonogramProps) {
+export function Monogram({ seed, text }: MonogramProps) {
   return (
-    <View
-      aria-hidden
-      className="justify-center overflow-hidden rounded-xl"
-      style={{ width: size, height: size }}
-    >
+    <View aria-hidden className="h-11 w-11 justify-center overflow-hidden rounded-xl">
       <Gradient colors={selectGradient(seed)} />
       <Text
-        size={size >= LARGE_SIZE ? 'headline' : 'cell'}
+        size="cell"
         weight="semibold"
         color="heroForeground"
         align="center"

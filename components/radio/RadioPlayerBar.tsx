@@ -19,13 +19,16 @@ import {
 } from '@/lib/playback/playback-state';
 import { usePlayback, usePlaybackController } from '@/lib/playback/use-playback';
 import { getStationName } from '@/lib/station-names';
-import type { TextSize } from '@/lib/theme/typography';
+import { getScript, type Script, type TextSize } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/use-colors';
 import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { StatusIndicator } from './StatusIndicator';
 import { useSleepTimeLeft } from './use-sleep-time-left';
 import { useStatusText } from './use-status-text';
+
+/** Their station names are about twice as wide as in Latin, and would wrap beside the indicator. */
+const WIDE_SCRIPTS: Script[] = ['malayalam', 'tamil'];
 
 /** `item.title` is in the language of the time that playback started, which may have changed. */
 function StationTitle({ item, size }: { item: PlaybackItem; size: TextSize }) {
@@ -67,6 +70,7 @@ function PlayButton({ status }: { status: PlaybackStatus }) {
     return (
       <IconButton
         icon={Pause}
+        isFilled
         variant="accent"
         label={t('playback.pause')}
         onPress={() => controller.pause('radio')}
@@ -76,6 +80,7 @@ function PlayButton({ status }: { status: PlaybackStatus }) {
   return (
     <IconButton
       icon={status === 'paused' ? Play : RotateCw}
+      isFilled={status === 'paused'}
       variant="accent"
       label={status === 'paused' ? t('playback.play') : t('common.retry')}
       onPress={() => controller.resume('radio')}
@@ -91,16 +96,21 @@ function PlayerBar({ item }: { item: PlaybackItem }) {
   const controller = usePlaybackController();
   const status = usePlayback(({ radio }) => radio.status);
   const isLargeText = useIsLargeText();
+  const isWideScript = WIDE_SCRIPTS.includes(getScript(useLanguage()));
+  const hasIndicator = !isLargeText && !isWideScript;
+  const titleSize = isWideScript ? 'small' : 'body';
 
   return (
     <View role="group" aria-label={t('radio.player')} className="rounded-hero" style={shadow}>
       <View className="min-h-16 justify-center overflow-hidden rounded-hero py-1.5 pe-2 ps-3.5">
         <Gradient colors={[colors.heroStart, colors.heroEnd]} />
         <View className="flex-row items-center gap-1">
-          {!isLargeText && <StatusIndicator status={status} color="primary" />}
-          <View accessible className={clsx('flex-1', !isLargeText && 'ms-2')}>
-            <StationTitle item={item} size={isLargeText ? 'cell' : 'body'} />
-            {!isLargeText && <StatusLine status={status} size="small" />}
+          {hasIndicator && <StatusIndicator status={status} color="primary" />}
+          <View accessible className={clsx('flex-1', hasIndicator && 'ms-2')}>
+            <StationTitle item={item} size={isLargeText ? 'cell' : titleSize} />
+            {!isLargeText && (
+              <StatusLine status={status} size={isWideScript ? 'caption' : 'small'} />
+            )}
           </View>
           <PlayButton status={status} />
           <IconButton

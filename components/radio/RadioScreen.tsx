@@ -24,8 +24,9 @@ import { StationListRow } from './StationListRow';
 import { StationSectionTitle } from './StationSectionTitle';
 import { useStationRows } from './use-station-rows';
 
-function renderRow({ item: row }: ListRenderItemInfo<StationRow>) {
-  if (row.kind === 'title') return <StationSectionTitle section={row.section} />;
+function renderRow({ item: row, index }: ListRenderItemInfo<StationRow>) {
+  if (row.kind === 'title')
+    return <StationSectionTitle section={row.section} isFirst={index === 0} />;
   return (
     <ListCardItem isFirst={row.isFirst} isLast={row.isLast}>
       <StationListRow station={row.station} />

@@ -1,6 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Monogram } from '@/components/catalog/Monogram';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { Station } from '@/lib/catalog/entries';
 import { useFavouriteToggle, useSetLastStation } from '@/lib/favourites/use-favourites';
 import { useLanguage } from '@/lib/i18n/use-language';
+import type { PlaybackStatus } from '@/lib/playback/playback-state';
 import { usePlayback, usePlaybackController } from '@/lib/playback/use-playback';
 import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
@@ -16,9 +17,20 @@ import { StatusIndicator } from './StatusIndicator';
 import { useStationLabels } from './use-station-labels';
 import { useStatusText } from './use-status-text';
 
+/** The status replaces the monogram, so that starting a station does not rewrap its row. */
+function StationTile({ station, status }: { station: Station; status: PlaybackStatus }) {
+  const language = useLanguage();
+  if (status === 'idle')
+    return <Monogram seed={station.id} text={getStationInitial(station.name, language)} />;
+  return (
+    <View className="h-11 w-11 items-center justify-center rounded-xl bg-primary-surface">
+      <StatusIndicator status={status} color="primaryText" />
+    </View>
+  );
+}
+
 export function StationListRow({ station }: { station: Station }) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const isLargeText = useIsLargeText();
   const controller = usePlaybackController();
   const status = usePlayback(({ radio }) =>
@@ -39,15 +51,11 @@ export function StationListRow({ station }: { station: Station }) {
   return (
     <ListRow
       title={item.title}
-      subtitle={item.subtitle}
+      // Large text leaves no room for the tile that shows the status.
+      subtitle={isLargeText && status !== 'idle' ? statusText : item.subtitle}
       label={[item.title, item.subtitle, statusText].filter(Boolean).join(', ')}
       onPress={playStation}
-      leading={
-        !isLargeText && (
-          <Monogram seed={station.id} text={getStationInitial(station.name, language)} />
-        )
-      }
-      trailing={status !== 'idle' && <StatusIndicator status={status} color="primaryText" />}
+      leading={!isLargeText && <StationTile station={station} status={status} />}
       action={
         <IconButton
           icon={Heart}

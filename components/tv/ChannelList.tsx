@@ -1,10 +1,9 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CatalogList } from '@/components/catalog/CatalogList';
+import { ListSectionTitle } from '@/components/catalog/ListSectionTitle';
 import { ListCardItem } from '@/components/ui/Card';
-import { SectionTitle } from '@/components/ui/SectionTitle';
 
 import type { ChannelListRow } from './channel-rows';
 import { ChannelRow } from './ChannelRow';
@@ -29,9 +28,7 @@ export function ChannelList({ onWatch, ...listProps }: ChannelListProps) {
       getItemType={(row) => row.type}
       renderItem={({ item: row, index }) =>
         row.type === 'heading' ? (
-          <View className={index === 0 ? 'pb-2' : 'pb-2 pt-3'}>
-            <SectionTitle>{t(SECTION_KEYS[row.section])}</SectionTitle>
-          </View>
+          <ListSectionTitle isFirst={index === 0}>{t(SECTION_KEYS[row.section])}</ListSectionTitle>
         ) : (
           <ListCardItem isFirst={row.isFirst} isLast={row.isLast}>
             <ChannelRow channel={row.channel} onWatch={onWatch} />

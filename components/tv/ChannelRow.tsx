@@ -13,6 +13,7 @@ import { useLanguage } from '@/lib/i18n/use-language';
 import { isActiveStatus } from '@/lib/playback/playback-state';
 import { usePlayback } from '@/lib/playback/use-playback';
 import { useServices } from '@/lib/services';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { getMonogramText } from './channel-rows';
 
@@ -25,8 +26,12 @@ const STATUS_KEYS = {
   error: 'playback.noConnection',
 } as const;
 
+/** Renders nothing at a large text size, where the channel's name needs the width. */
 export function ChannelMonogram({ channel }: { channel: Channel }) {
-  return <Monogram seed={channel.id} text={getMonogramText(channel, useLanguage())} />;
+  const language = useLanguage();
+  if (useIsLargeText()) return null;
+  // Unlike ids, consecutive `order` values give adjacent rows different colours.
+  return <Monogram seed={String(channel.order)} text={getMonogramText(channel, language)} />;
 }
 
 type ChannelRowProps = { channel: Channel; onWatch: (channelId: string) => void };

@@ -1,3 +1,4 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Maximize from 'lucide-react-native/icons/maximize';
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
@@ -17,7 +18,7 @@ import { useLanguage } from '@/lib/i18n/use-language';
 import { usePlaybackController } from '@/lib/playback/use-playback';
 import { useVideoLayoutStore } from '@/lib/playback/video-layout';
 
-import { buildOtherChannelRows } from './channel-rows';
+import { buildOtherChannelRows, type ChannelListRow } from './channel-rows';
 import { ChannelList } from './ChannelList';
 import { ChannelMonogram } from './ChannelRow';
 import { returnToChannelList } from './tv-routes';
@@ -33,6 +34,7 @@ function ChannelPlayer({ catalog, channel, streamUrl }: ChannelPlayerProps) {
   const layoutStore = useVideoLayoutStore();
   const slotHeight = useInlineBounds().height;
   const contentRef = useRef<View>(null);
+  const listRef = useRef<FlashListRef<ChannelListRow>>(null);
   const { id } = channel;
   const title = getChannelName(channel, language);
   const subtitle = useLanguageName()(channel.language);
@@ -52,16 +54,23 @@ function ChannelPlayer({ catalog, channel, streamUrl }: ChannelPlayerProps) {
     });
   }
 
+  function switchChannel(channelId: string): void {
+    router.setParams({ channelId });
+    // The channel's details and the full-screen button are the list's header.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <ScreenFrame header={<ScreenHeader title={title} onBack={returnToChannelList} />}>
       <View ref={contentRef} onLayout={measureSlot} className="flex-1">
         <View style={{ height: slotHeight }} />
         <ChannelList
+          ref={listRef}
           catalog={catalog}
           data={buildOtherChannelRows(catalog.entries, id, language)}
-          onWatch={(channelId) => router.setParams({ channelId })}
+          onWatch={switchChannel}
           ListHeaderComponent={
-            <View className="flex-row items-center gap-3 pb-1 pt-3">
+            <View className="flex-row items-center gap-3 pb-2 pt-3">
               <ChannelMonogram channel={channel} />
               <View accessible className="flex-1">
                 <Text weight="semibold">{title}</Text>

@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getChannelName } from '@/lib/catalog/entries';
 import { useChannels } from '@/lib/catalog/use-catalogs';
@@ -10,8 +10,8 @@ import type { PlaybackItem } from '@/lib/playback/playback-state';
 import { usePlayback, usePlaybackController } from '@/lib/playback/use-playback';
 
 import { MiniPlayerControls } from './MiniPlayerControls';
-import { CHANNEL_LIST_PATH, isPlayerPath, openPlayerScreen } from './tv-routes';
-import { useFullScreen } from './use-full-screen';
+import { CHANNEL_LIST_PATH, isTvPath, openPlayerScreen } from './tv-routes';
+import { useFullScreen, useIsFullScreen } from './use-full-screen';
 import { useInlineBounds, useMiniBounds } from './use-video-bounds';
 import { VideoControls } from './VideoControls';
 import { VideoFrame } from './VideoFrame';
@@ -53,11 +53,28 @@ export function VideoOverlay() {
   const controller = usePlaybackController();
   const item = usePlayback(({ tv }) => tv.item);
   const pathname = usePathname();
-  const isOnTvScreen = pathname === CHANNEL_LIST_PATH || isPlayerPath(pathname);
+  const isOnTvScreen = isTvPath(pathname);
 
   useEffect(() => {
     if (!isOnTvScreen) controller.pause('tv');
   }, [controller, isOnTvScreen]);
 
   return item && isOnTvScreen ? <VisibleVideo item={item} pathname={pathname} /> : null;
+}
+
+/** Hides `children` from TalkBack during full screen: Android has no `accessibilityViewIsModal`. */
+export function VideoUnderlay({ children }: { children: ReactNode }) {
+  const hasVideo = usePlayback(({ tv }) => tv.item !== null);
+  const pathname = usePathname();
+  const isFullScreen = useIsFullScreen();
+  return (
+    <View
+      aria-hidden={hasVideo && isTvPath(pathname) && isFullScreen}
+      // A change of `aria-hidden` would otherwise unflatten the view and reattach the navigator.
+      collapsable={false}
+      className="flex-1"
+    >
+      {children}
+    </View>
+  );
 }

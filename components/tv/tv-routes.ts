@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 export const CHANNEL_LIST_PATH = '/tv';
 
-export function isPlayerPath(pathname: string): boolean {
-  return pathname.startsWith(`${CHANNEL_LIST_PATH}/`);
+export function isTvPath(pathname: string): boolean {
+  return pathname === CHANNEL_LIST_PATH || pathname.startsWith(`${CHANNEL_LIST_PATH}/`);
 }
 
 export function openPlayerScreen(channelId: string): void {

@@ -50,6 +50,12 @@ function queryButton(name: string) {
   return screen.queryByRole('button', { name });
 }
 
+/** Testing Library also honours `accessibilityViewIsModal`, which only iOS has. */
+function isHiddenOnAndroid(element: ReturnType<typeof screen.getByRole> | null): boolean {
+  if (element === null) return false;
+  return element.props['aria-hidden'] === true || isHiddenOnAndroid(element.parent);
+}
+
 beforeEach(() => {
   setWindow('portrait');
   services = createFakeServices();
@@ -163,6 +169,12 @@ describe('with a channel playing', () => {
   it('locks landscape for the full-screen button', async () => {
     await press('Full screen');
     expect(services.orientation.currentLock).toBe('landscape');
+  });
+
+  it('hides the tabs from a screen reader in full screen', () => {
+    act(() => setWindow('landscape'));
+    const tab = screen.getByLabelText('Radio', { includeHiddenElements: true });
+    expect(isHiddenOnAndroid(tab)).toBe(true);
   });
 
   it("leaves full screen, but not the player, on Android's Back", () => {

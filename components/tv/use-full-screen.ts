@@ -14,6 +14,13 @@ const LOCKS: Record<FullScreenRequest, OrientationLock> = {
   exit: 'portrait',
 };
 
+/** Whether a visible video fills the window. */
+export function useIsFullScreen(): boolean {
+  const request = useStore(useVideoLayoutStore(), (layout) => layout.fullScreenRequest);
+  const { width, height } = useWindowDimensions();
+  return request === 'enter' || (request === 'none' && width > height);
+}
+
 /**
  * Lets the phone rotate while the caller is mounted. A full-screen command overrides the rotation
  * until `pathname` changes.
@@ -24,7 +31,7 @@ export function useFullScreen(pathname: string): { isFullScreen: boolean; exit: 
   const request = useStore(store, (layout) => layout.fullScreenRequest);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const isFullScreen = request === 'enter' || (request === 'none' && isLandscape);
+  const isFullScreen = useIsFullScreen();
 
   function exit(): void {
     store.setState({ fullScreenRequest: 'exit' });
