@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type TextInput, View } from 'react-native';
@@ -19,6 +20,7 @@ import {
   isHourComplete,
 } from '@/lib/birth-details/birth-form';
 import { useFormatter } from '@/lib/i18n/use-formatter';
+import { useDirection } from '@/lib/i18n/use-language';
 
 const INPUT_PROPS = {
   inputMode: 'numeric',
@@ -38,6 +40,8 @@ export function BirthTimeFields({ form, error, onChange }: BirthTimeFieldsProps)
   const { t } = useTranslation();
   const { formatClockTime } = useFormatter();
   const minuteRef = useRef<TextInput>(null);
+  // A clock time has its hour on the left in either writing direction.
+  const clockRowClass = useDirection() === 'rtl' ? 'flex-row-reverse' : 'flex-row';
 
   /** The whole time in the reader's words, such as "सुबह 6:30" beside "शाम 6:30". */
   function getHalfDayLabel(halfDay: HalfDay): string {
@@ -59,7 +63,7 @@ export function BirthTimeFields({ form, error, onChange }: BirthTimeFieldsProps)
     <FormGroup error={error && t(`birthStar.errors.${error}`)}>
       {(focusHandlers) => (
         <View role="group" aria-label={t('birthStar.time')} className="gap-2">
-          <View className="flex-row items-end gap-2">
+          <View className={clsx('items-end gap-2', clockRowClass)}>
             <Field
               {...INPUT_PROPS}
               {...focusHandlers}

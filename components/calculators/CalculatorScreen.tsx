@@ -36,7 +36,13 @@ function SummaryBar({ label, paise }: Summary) {
         <Text size="compact" color="heroMutedForeground">
           {label}
         </Text>
-        <Text size="cell" weight="semibold" color="heroForeground">
+        <Text
+          size="title"
+          weight="semibold"
+          color="heroForeground"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {paise === null ? '–' : formatRupees(paise)}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import { FieldError, FieldLabel } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 type PickerFieldProps = {
   label: string;
@@ -18,6 +19,7 @@ type PickerFieldProps = {
 
 /** Looks like a Field, and opens a picker instead of the keyboard. */
 export function PickerField({ label, value, placeholder, icon, error, onPress }: PickerFieldProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View className="gap-1">
       <FieldLabel>{label}</FieldLabel>
@@ -30,6 +32,7 @@ export function PickerField({ label, value, placeholder, icon, error, onPress }:
         )}
       >
         <Text
+          size={isLargeText ? 'small' : 'body'}
           weight={value === null ? 'regular' : 'semibold'}
           color={value === null ? 'mutedForeground' : 'foreground'}
           className="flex-1"
