@@ -46,6 +46,8 @@ function Background({ style }: BottomSheetBackgroundProps) {
       style={[
         style,
         { backgroundColor: colors.background, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
+        // In dark mode the backdrop alone does not separate the sheet from the screen.
+        { borderColor: colors.border, borderWidth: 1, borderBottomWidth: 0 },
       ]}
     />
   );

@@ -35,6 +35,7 @@ export const SCENES: Scene[] = [
   }),
   createDayScene('day-festival', '2027-10-29'),
   createDayScene('day-ekadashi-too-late', '2027-10-25', '2027-10-24T19:00:00+05:30'),
+  createDayScene('day-sankranti', '2028-01-15'),
   createDayScene('day-skipped-tithi', '2027-10-24'),
   {
     name: 'festivals',

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import storedBirthDetails from '@/tests/fixtures/stored/birth-details.v1.json';
 
@@ -56,7 +56,10 @@ export const SCENES: Scene[] = [
     name: 'date-picker-months',
     async reachState(page, t) {
       await page.getByRole('button', { name: t('panchang.pickDate') }).click();
-      await page.getByRole('button', { name: t('datePicker.chooseMonth') }).click();
+      const monthButton = page.getByRole('button', { name: t('datePicker.chooseMonth') });
+      // A click during the sheet's transition would scroll the page.
+      await expect(monthButton).toBeInViewport({ ratio: 1 });
+      await monthButton.click();
     },
   },
   {
