@@ -15,7 +15,8 @@ import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { SunArc } from './SunArc';
 
-type EventCellProps = { icon: LucideIcon; name: string; value: string };
+/** An event that does not occur has no `icon`, which leaves the width to its sentence. */
+type EventCellProps = { icon: LucideIcon | null; name: string; value: string };
 
 function EventCell({ icon, name, value }: EventCellProps) {
   const isLargeText = useIsLargeText();
@@ -26,15 +27,15 @@ function EventCell({ icon, name, value }: EventCellProps) {
       className="pe-1"
       style={{ width: isLargeText ? '100%' : '50%' }}
     >
+      <Text size="small" color="mutedForeground">
+        {name}
+      </Text>
       <View className="flex-row items-center gap-1.5">
-        <Icon icon={icon} size={18} color="primaryText" />
-        <Text size="small" color="mutedForeground" className="flex-1">
-          {name}
+        {icon && <Icon icon={icon} size={18} color="primaryText" />}
+        <Text size="small" weight="semibold" className="flex-1">
+          {value}
         </Text>
       </View>
-      <Text size="small" weight="semibold">
-        {value}
-      </Text>
     </View>
   );
 }
@@ -49,14 +50,14 @@ export function SunMoonCard({ day }: { day: PanchangDay }) {
         <EventCell icon={Sunrise} name={t('panchang.sunrise')} value={formatTime(day.sunrise)} />
         <EventCell icon={Sunset} name={t('panchang.sunset')} value={formatTime(day.sunset)} />
         <EventCell
-          icon={Moon}
+          icon={day.moonrise === null ? null : Moon}
           name={t('panchang.moonrise')}
           value={
             day.moonrise === null ? t('panchang.noMoonrise') : formatTime(day.moonrise, day.date)
           }
         />
         <EventCell
-          icon={MoonStar}
+          icon={day.moonset === null ? null : MoonStar}
           name={t('panchang.moonset')}
           value={day.moonset === null ? t('panchang.noMoonset') : formatTime(day.moonset, day.date)}
         />
