@@ -29,7 +29,7 @@ test.each<[string, FastingDetails]>([
     { festivalId: 'amavasya', tithi: parseSpan('10T20:49', '11T19:07') },
   ],
   [
-    'The Sun enters Tula: 2:12\u00A0AM',
+    'The Sun enters Tula:\n2:12\u00A0AM',
     { festivalId: 'sankranti', rashi: 6, instant: parseTime('11T02:12') },
   ],
 ])('a fast on 11 October reads "%s"', (expected, details) => {

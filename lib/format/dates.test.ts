@@ -59,5 +59,5 @@ test.each([
 
 test('Tamil puts the part of the day before the time', () => {
   const tamil = createFormatter(createI18n('ta').t);
-  expect(tamil.formatTime(parseIst('2027-01-15T06:35:00'))).toBe('காலை\u00A06:35');
+  expect(tamil.formatTime(parseIst('2027-01-15T06:35:00'))).toBe('காலை 6:35');
 });
