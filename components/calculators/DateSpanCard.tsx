@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { DateSpan } from '@/lib/calculators';
 import { formatInteger } from '@/lib/format';
+import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { ResultCard, type ResultLine } from './ResultCard';
 
@@ -14,6 +15,7 @@ type DateSpanCardProps = { label: string; span: DateSpan; extraLines?: ResultLin
 
 export function DateSpanCard({ label, span, extraLines = [] }: DateSpanCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const totalLines = TOTALS.map((total) => ({
     label: t(`calculators.${total}`),
     value: formatInteger(span[total]),
@@ -21,9 +23,9 @@ export function DateSpanCard({ label, span, extraLines = [] }: DateSpanCardProps
 
   return (
     <ResultCard label={label} lines={[...totalLines, ...extraLines]}>
-      <View className="flex-row flex-wrap gap-x-7">
+      <View className={isLargeText ? undefined : 'flex-row flex-wrap gap-x-7'}>
         {UNITS.map((unit) => (
-          <View key={unit}>
+          <View key={unit} className={isLargeText ? 'flex-row items-baseline gap-3' : undefined}>
             <Text size="display" weight="semibold" color="heroForeground">
               {span[unit]}
             </Text>

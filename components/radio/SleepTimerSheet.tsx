@@ -11,7 +11,8 @@ import { useIsLargeText } from '@/lib/theme/use-is-large-text';
 
 import { useSleepTimeLeft } from './use-sleep-time-left';
 
-const DURATIONS_MS = [15, 30, 45, 60, 90, 120].map((minuteCount) => minuteCount * MS_PER_MINUTE);
+/** A label with both hours and minutes does not fit a button in Tamil. */
+const DURATIONS_MS = [10, 15, 30, 45, 60, 120].map((minuteCount) => minuteCount * MS_PER_MINUTE);
 
 export function SleepTimerSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ export function StationFilterChips({ directory, filter, onChange }: StationFilte
   const { getRegionName } = useStationLabels();
 
   return (
-    <View className="pb-2">
+    <View className="gap-1 pb-2">
       <ChipRow label={t('radio.language')}>
         {[null, ...directory.languages].map((language) => (
           <Chip

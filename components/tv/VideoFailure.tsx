@@ -40,7 +40,7 @@ export function VideoFailure({ status }: { status: keyof typeof FAILURES }) {
       </Text>
       <Button
         variant="accent"
-        icon={isLargeText ? undefined : RotateCw}
+        icon={RotateCw}
         label={t('common.retry')}
         onPress={() => controller.resume('tv')}
         className="max-w-full"
