@@ -40,3 +40,11 @@ test("a new birth star puts the server's reading on Astrology and More", async (
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: /Today for Kanya, .*Moon/ })).toBeVisible();
 });
+
+test('the hour field is left of the minute field in Urdu too', async ({ page }) => {
+  await openApp(page, { path: '/birth-star', settings: { language: 'ur' } });
+  const getFieldLeft = (label: string) =>
+    getField(page, label).evaluate((field) => field.getBoundingClientRect().left);
+
+  expect(await getFieldLeft('گھنٹہ')).toBeLessThan(await getFieldLeft('منٹ'));
+});

@@ -68,3 +68,16 @@ test('a dragged mini-player rests in the nearest corner, and reopens on a tap', 
   await getButton(page, 'Open DD News').click();
   await expectFrameBounds(page, { x: 0, y: 68, width: 360 });
 });
+
+test('choosing a channel far down the list brings the full-screen button back', async ({
+  page,
+}) => {
+  await openPlayingChannel(page);
+  await getButton(page, /^DD India,/).hover();
+  await page.mouse.wheel(0, 900);
+  await expect(getButton(page, 'Full screen')).not.toBeInViewport();
+
+  await getButton(page, /^DD Bangla,/).click();
+
+  await expect(getButton(page, 'Full screen')).toBeInViewport();
+});
