@@ -24,14 +24,12 @@ export async function openApp(
     ...(settings && { 'dinavani.settings': { language: 'en', onboarded: true, ...settings } }),
     ...stores,
   };
-  const items = [
-    ...Object.entries(dataByKey).map(([key, data]) => [key, JSON.stringify({ version: 1, data })]),
-    ['preview.fontScale', String(fontScale)],
-  ];
-  await page.addInitScript((entries) => {
+  const items: Record<string, string> = { 'preview.fontScale': String(fontScale) };
+  for (const [key, data] of Object.entries(dataByKey))
+    items[key] = JSON.stringify({ version: 1, data });
+  await page.addInitScript((initialItems) => {
     // A reload keeps what the app has stored since.
-    if (localStorage.length === 0)
-      entries.forEach(([key, value]) => localStorage.setItem(key, value));
+    if (localStorage.length === 0) Object.assign(localStorage, initialItems);
   }, items);
   await page.clock.install({ time: new Date(now) });
   await page.goto(path);
