@@ -6,6 +6,7 @@ import { createDevCatalogServices } from '../catalog-services';
 import { createFakeBackButton } from '../stand-ins/core';
 import { createBrowserMediaServices } from './media';
 import { createBrowserNotifications } from './notifications';
+import { cancelClicksAfterDrag } from './phone-drag';
 import { emulatePhoneText } from './phone-text';
 
 /** The Escape key stands in for Android's Back button. */
@@ -22,6 +23,7 @@ export function createBrowserServices(): Services {
   const core = createDeviceCoreServices();
   const fontScale = Number(localStorage.getItem('preview.fontScale') ?? 1);
   emulatePhoneText(fontScale);
+  cancelClicksAfterDrag();
 
   return {
     ...core,
