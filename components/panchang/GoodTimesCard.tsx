@@ -24,7 +24,7 @@ function SlotTableRow({ table, date }: { table: SlotTable; date: string }) {
       icon={TABLE_ICONS[table]}
       title={t(`topics.${table}.name`)}
       subtitle={
-        slot && t('panchang.nameUntil', { name: slot.name, time: formatTime(slot.end, date) })
+        slot && t('panchang.nameUntil', { name: t(slot.name), time: formatTime(slot.end, date) })
       }
       onPress={() => router.navigate({ pathname: '/good-times', params: { date, table } })}
     />

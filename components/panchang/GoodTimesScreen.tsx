@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormatter } from '@/lib/i18n/use-formatter';
 import { useCalendarStyle } from '@/lib/settings/use-settings';
 
-import { listNamedSlots, listSlotTables } from './slot-tables';
+import { listSlots, listSlotTables } from './slot-tables';
 import { TimeZoneNotice } from './TimeZoneNotice';
 import { TimingRow } from './TimingRow';
 import { useCurrentSlot } from './use-current-slot';
@@ -24,7 +24,7 @@ export function GoodTimesScreen() {
   const parameters = useLocalSearchParams();
   const tables = listSlotTables(useCalendarStyle());
   const table = tables.find((name) => name === parameters.table) ?? tables[0];
-  const slots = listNamedSlots(table, usePanchangDay(date), t);
+  const slots = listSlots(table, usePanchangDay(date));
   const currentSlot = useCurrentSlot(table, date);
 
   const sections = [
@@ -54,7 +54,7 @@ export function GoodTimesScreen() {
             {section.slots.map((slot) => (
               <TimingRow
                 key={slot.start}
-                name={slot.name}
+                name={t(slot.name)}
                 quality={slot.quality}
                 intervals={[slot]}
                 date={date}

@@ -1,8 +1,9 @@
-import type { TFunction } from 'i18next';
-
 import type { CalendarStyle } from '@/lib/calendar';
 import {
+  type ChoghadiyaName,
   type DaySlot,
+  type GowriName,
+  type HoraName,
   listChoghadiyas,
   listGowriSlots,
   listHoras,
@@ -16,21 +17,21 @@ export function listSlotTables(style: CalendarStyle): [SlotTable, ...SlotTable[]
   return isTamil ? ['gowri', 'choghadiya', 'hora'] : ['choghadiya', 'hora'];
 }
 
-/** The slots of `table`, each with its translated name. */
-export function listNamedSlots(
-  table: SlotTable,
-  day: PanchangDay,
-  t: TFunction,
-): DaySlot<string>[] {
+/** A slot whose `name` is a translation key, so that only the slots on screen are translated. */
+export type KeyedSlot = DaySlot<
+  `terms.gowri.${GowriName}` | `terms.choghadiyas.${ChoghadiyaName}` | `terms.horas.${HoraName}`
+>;
+
+export function listSlots(table: SlotTable, day: PanchangDay): KeyedSlot[] {
   switch (table) {
     case 'gowri':
-      return listGowriSlots(day).map((slot) => ({ ...slot, name: t(`terms.gowri.${slot.name}`) }));
+      return listGowriSlots(day).map((slot) => ({ ...slot, name: `terms.gowri.${slot.name}` }));
     case 'choghadiya':
       return listChoghadiyas(day).map((slot) => ({
         ...slot,
-        name: t(`terms.choghadiyas.${slot.name}`),
+        name: `terms.choghadiyas.${slot.name}`,
       }));
     case 'hora':
-      return listHoras(day).map((slot) => ({ ...slot, name: t(`terms.horas.${slot.name}`) }));
+      return listHoras(day).map((slot) => ({ ...slot, name: `terms.horas.${slot.name}` }));
   }
 }
