@@ -1,7 +1,15 @@
 export type { GeoLocation } from '@/lib/astronomy';
 
 export { computeBirthStar, listBirthStarSpans } from './birth-star';
-export { type DaySlot, listChoghadiyas, listGowriSlots, listHoras } from './day-slots';
+export {
+  type ChoghadiyaName,
+  type DaySlot,
+  type GowriName,
+  type HoraName,
+  listChoghadiyas,
+  listGowriSlots,
+  listHoras,
+} from './day-slots';
 export { getKaranaNameIndex } from './karana';
 export { computeMoonElongation, computePanchangDay } from './panchang-day';
 export { isAuspiciousPeriod } from './periods';
