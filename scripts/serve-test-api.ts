@@ -1,5 +1,8 @@
-/** Serves the seeded API for the browser tests, from the development database. */
-import { runServerProgram } from './lib/server-commands';
+/** Serves the seeded API for the browser tests, from a database of their own. */
+import { getServerEnvironment, runServerProgram } from './lib/server-commands';
+
+// The database name ends where the query begins.
+process.env.DATABASE_URL = getServerEnvironment().DATABASE_URL?.replace(/\?|$/, '_browser_test$&');
 
 runServerProgram('dinavani', ['migrate', '--create-database']);
 runServerProgram('dinavani', ['seed']);

@@ -16,3 +16,9 @@ for (const name of [
 ]) {
   delete Intl[name];
 }
+
+// The test renderer has no native view handles, which every bottom sheet warns about.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") logWarning(message, ...details);
+};

@@ -5,14 +5,12 @@ import { type CalendarStyle, type FestivalOccurrence, listFestivals } from '@/li
 import type { City } from '@/lib/cities';
 import { useReader } from '@/lib/settings/use-reader';
 import { useCalendarStyle, useCity } from '@/lib/settings/use-settings';
+import { AFTER_TRANSITION_MS } from '@/lib/theme/motion';
 
 import { createFestivalSearch, type FestivalSearch } from './festival-search';
 import { groupOccurrences, removeDuplicateSankranti } from './occurrence-groups';
 
 export type FestivalFilter = 'own' | 'fasting' | 'all';
-
-/** Longer than the screen's opening transition. */
-const INDEX_DELAY_MS = 400;
 
 const getYearFestivals = memoizeRecent(
   (year: number, city: City, style: CalendarStyle) => listFestivals(year, city, style),
@@ -31,7 +29,7 @@ export function useYearFestivals(
   const occurrences = getYearFestivals(year, useCity(), useCalendarStyle());
 
   useEffect(() => {
-    const timer = setTimeout(() => getFestivalSearch(), INDEX_DELAY_MS);
+    const timer = setTimeout(() => getFestivalSearch(), AFTER_TRANSITION_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 
 import { type City, createCitySearch, listCities } from '@/lib/cities';
+import { AFTER_TRANSITION_MS } from '@/lib/theme/motion';
 
 const LARGE_CITY_COUNT = 30;
-/** Longer than the screen's opening transition. */
-const INDEX_DELAY_MS = 400;
 
 let citySearch: ReturnType<typeof createCitySearch> | undefined;
 
@@ -16,7 +15,7 @@ function getCitySearch(): ReturnType<typeof createCitySearch> {
 /** The cities that match `query`, or the largest ones. The index is built once, after first paint. */
 export function useCitySearch(query: string): readonly City[] {
   useEffect(() => {
-    const timer = setTimeout(getCitySearch, INDEX_DELAY_MS);
+    const timer = setTimeout(getCitySearch, AFTER_TRANSITION_MS);
     return () => clearTimeout(timer);
   }, []);
 

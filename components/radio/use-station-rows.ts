@@ -12,9 +12,8 @@ import { extendStationIndex, searchStations } from '@/lib/catalog/station-search
 import { useFavourites } from '@/lib/favourites/use-favourites';
 import { useLanguage } from '@/lib/i18n/use-language';
 import { useCity } from '@/lib/settings/use-settings';
+import { AFTER_TRANSITION_MS } from '@/lib/theme/motion';
 
-/** Long enough for the list's first paint. */
-const INDEX_DELAY_MS = 400;
 /** A batch fits within a frame, so taps are handled while the search index is built. */
 const INDEX_BATCH_SIZE = 20;
 
@@ -32,7 +31,7 @@ export function useStationRows(
       const index = extendStationIndex(stations, INDEX_BATCH_SIZE);
       if (index.length < stations.length) timer = setTimeout(indexNextBatch);
     }
-    let timer = setTimeout(indexNextBatch, INDEX_DELAY_MS);
+    let timer = setTimeout(indexNextBatch, AFTER_TRANSITION_MS);
     return () => clearTimeout(timer);
   }, [stations]);
 
