@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { isFailedStatus } from '@/lib/playback/playback-state';
 import { usePlayback, usePlaybackController } from '@/lib/playback/use-playback';
 import { useColors } from '@/lib/theme/use-colors';
@@ -20,16 +20,10 @@ export function MiniPlayerControls({ title, onOpen }: { title: string; onOpen: (
 
   return (
     <>
-      {/* The gesture handler's Pressable yields to the frame's drag gesture. */}
-      <Pressable
-        role="button"
-        aria-label={t('tv.openPlayer', { channel: title })}
+      <Touchable
+        label={t('tv.openPlayer', { channel: title })}
         onPress={onOpen}
-        style={({ pressed }) => ({
-          flex: 1,
-          justifyContent: 'flex-end',
-          opacity: pressed ? 0.6 : 1,
-        })}
+        className="flex-1 justify-end"
       >
         {status === 'loading' && (
           <View className="absolute inset-0 justify-center">
@@ -41,7 +35,7 @@ export function MiniPlayerControls({ title, onOpen }: { title: string; onOpen: (
             {isFailedStatus(status) ? t(FAILURES[status].messageKey) : title}
           </Text>
         </View>
-      </Pressable>
+      </Touchable>
       <View className="absolute start-0.5 top-0.5">
         <PlayPauseButton />
       </View>

@@ -52,6 +52,13 @@ export function VideoFrame({
   const width = useAnimatedNumber(bounds.width, durationMs);
   const height = useAnimatedNumber(bounds.height, durationMs);
 
+  // A drag can end after `bounds` changed, so its callback must not capture them.
+  const restingPosition = useSharedValue({ x: bounds.x, y: bounds.y });
+  useEffect(
+    () => restingPosition.set({ x: bounds.x, y: bounds.y }),
+    [restingPosition, bounds.x, bounds.y],
+  );
+
   const pan = Gesture.Pan()
     .enabled(isFloating)
     .onChange(({ changeX, changeY }) => {
@@ -60,8 +67,8 @@ export function VideoFrame({
     })
     .onEnd(({ translationX, translationY, velocityX, velocityY }) => {
       // Heads back to the present corner, unless `onDragEnd` selects another.
-      x.set(withTiming(bounds.x, { duration: durationMs }));
-      y.set(withTiming(bounds.y, { duration: durationMs }));
+      x.set(withTiming(restingPosition.get().x, { duration: durationMs }));
+      y.set(withTiming(restingPosition.get().y, { duration: durationMs }));
       scheduleOnRN(onDragEnd, { translationX, translationY, velocityX, velocityY });
     });
 
