@@ -58,6 +58,12 @@ describe('limbs and moon', () => {
     expect(screen.getByText('It is still Ravivara until sunrise at 7:13 AM.')).toBeOnTheScreen();
   });
 
+  test('a tap on a limb explains it', async () => {
+    await renderApp();
+    await pressButton(/^Karana, /);
+    expect(await screen.findByText(/half of a tithi/)).toBeOnTheScreen();
+  });
+
   test('an absent moonset is stated', async () => {
     await renderApp({ url: '/?date=2027-01-15' });
     expect(screen.getByText('No moonset today')).toBeOnTheScreen();
@@ -126,9 +132,21 @@ describe('regional almanac', () => {
     expect(screen.getByRole('button', { name: /Pongal/ })).toBeOnTheScreen();
   });
 
-  test('Gowri Nalla Neram is offered only in the Tamil styles', async () => {
+  test('a Tamil style offers Gowri Nalla Neram', async () => {
+    await renderApp({ settings: { calendarStyle: 'tamil-vakya' } });
+    await pressButton(/^Gowri Nalla Neram/);
+    expect(screen.getByRole('radio', { name: 'Gowri Nalla Neram' })).toBeChecked();
+  });
+
+  test('another style does not offer Gowri Nalla Neram', async () => {
     await renderApp();
     expect(screen.queryByText('Gowri Nalla Neram')).toBeNull();
+  });
+
+  // A day's first Hora belongs to the weekday's planet.
+  test('the current Hora is named on the Panchang', async () => {
+    await renderApp({ now: '2022-01-24T07:30:00+05:30' });
+    expect(screen.getByLabelText(/^Hora, Moon until /)).toBeOnTheScreen();
   });
 
   // A Monday's first Choghadiya is Amrit.
