@@ -66,7 +66,7 @@ export function VideoFrame({
       y.set(y.get() + changeY);
     })
     .onEnd(({ translationX, translationY, velocityX, velocityY }) => {
-      // Heads back to the present corner, unless `onDragEnd` selects another.
+      // Animates to the current corner, unless `onDragEnd` selects another.
       x.set(withTiming(restingPosition.get().x, { duration: durationMs }));
       y.set(withTiming(restingPosition.get().y, { duration: durationMs }));
       scheduleOnRN(onDragEnd, { translationX, translationY, velocityX, velocityY });

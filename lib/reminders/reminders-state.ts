@@ -32,7 +32,7 @@ export function isDeliverable(state: RemindersState, id: string): boolean {
   return !isPermissionMissing(state) && !state.failedIds.has(id);
 }
 
-/** What keeps reminders from working. A permission that was never needed is not a problem. */
+/** The condition that blocks reminders. A missing permission counts only once it is required. */
 export function findProblem(state: RemindersState, isEnabled: boolean): ReminderProblem | null {
   if (!isEnabled) return 'disabled';
   if (state.isStoreUnreadable) return 'unreadable';
